@@ -1,0 +1,9 @@
+import { common } from './en/common';
+import { format } from './en/format';
+import { languages } from './en/languages';
+
+export const english = {
+  common,
+  format,
+  languages,
+};
