@@ -1,0 +1,31 @@
+import type { ComponentType } from 'react';
+
+import type { PlaybackEngine } from '@/playback/playback-engine';
+
+import type { PictureInPicture } from './picture-in-picture';
+
+/** `fit` keeps the broadcast ratio; `fill` stretches the picture to the view. */
+export const ASPECT_MODES = ['fit', 'fill', '16:9', '4:3'] as const;
+
+export type AspectMode = (typeof ASPECT_MODES)[number];
+
+export interface EngineViewProps {
+  aspectMode: AspectMode;
+  /** When false, the engine pauses itself as the app leaves the foreground, except in picture-in-picture. */
+  playInBackground: boolean;
+}
+
+export interface EngineBinding {
+  engine: PlaybackEngine;
+  /** Fills its parent and ignores touches. libVLC plays only while this is mounted, radio included. */
+  View: ComponentType<EngineViewProps>;
+  /** `null` when `engine.capabilities.systemPictureInPicture` is false. */
+  pictureInPicture: PictureInPicture | null;
+}
+
+export interface Engines {
+  libVlc: EngineBinding;
+  /** A second instance, which preloads the next channel while muted. */
+  standbyLibVlc: EngineBinding;
+  system: EngineBinding;
+}

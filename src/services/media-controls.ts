@@ -1,0 +1,22 @@
+import type { Unsubscribe } from './subscription';
+
+export interface MediaControlsState {
+  title: string;
+  subtitle: string | null;
+  /** Fetched by the system without headers. Must not contain credentials. */
+  artworkUri: string | null;
+  isPlaying: boolean;
+  /** `null` for live streams. The system advances the position by itself while playing. */
+  timeline: { positionSec: number; durationSec: number } | null;
+}
+
+export type MediaCommand =
+  { type: 'play' } | { type: 'pause' } | { type: 'stop' } | { type: 'seek'; positionSec: number };
+
+/** Lock-screen controls, and on Android the foreground service that keeps background audio alive. */
+export interface MediaControls {
+  /** Shows or updates the controls. The first call must happen in the foreground. */
+  show(state: MediaControlsState): Promise<void>;
+  hide(): Promise<void>;
+  subscribe(listener: (command: MediaCommand) => void): Unsubscribe;
+}

@@ -1,0 +1,10 @@
+import type { Unsubscribe } from './subscription';
+
+/** `wifi` includes Ethernet. `other` is a connection of unknown type, such as a VPN. */
+export type NetworkType = 'wifi' | 'cellular' | 'other' | 'none';
+
+export interface Network {
+  getNetworkType(): Promise<NetworkType>;
+  /** Also fires with an unchanged type, as when the device moves between two Wi-Fi networks. */
+  subscribe(listener: (networkType: NetworkType) => void): Unsubscribe;
+}

@@ -1,0 +1,6 @@
+/** The platform keychain. Keys may contain only letters, digits, `.`, `-` and `_`. */
+export interface SecretStorage {
+  getSecret(key: string): Promise<string | null>;
+  setSecret(key: string, value: string): Promise<void>;
+  deleteSecret(key: string): Promise<void>;
+}
