@@ -1,0 +1,91 @@
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { fixedColors } from '@/theme/colors';
+import { MAX_OVERLAY_WIDTH, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/themed-styles';
+
+import { AppText } from './app-text';
+import { Icon, type IconName } from './icon';
+
+const TOAST_DURATION_MS = 4000;
+
+interface Toast {
+  message: string;
+  icon?: IconName;
+}
+
+type ShowToast = (message: string, icon?: IconName) => void;
+
+const ToastContext = createContext<ShowToast | undefined>(undefined);
+
+/** Shows one toast at a time above `children`; a new one replaces the current one. */
+export function ToastProvider({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState<Toast>();
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => setToast(undefined), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const showToast: ShowToast = (message, icon) => setToast({ message, icon });
+
+  return (
+    <ToastContext value={showToast}>
+      {children}
+      <View style={[styles.host, { top: insets.top + spacing.sm }]}>
+        {toast && (
+          <Animated.View entering={FadeIn} exiting={FadeOut} style={styles.toast}>
+            {toast.icon && <Icon name={toast.icon} size={18} />}
+            <AppText weight="600" style={styles.message}>
+              {toast.message}
+            </AppText>
+          </Animated.View>
+        )}
+      </View>
+    </ToastContext>
+  );
+}
+
+export function useToast(): ShowToast {
+  const showToast = use(ToastContext);
+  if (!showToast) throw new Error('useToast requires a ToastProvider ancestor');
+  return showToast;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  host: {
+    position: 'absolute',
+    right: spacing.lg,
+    left: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    maxWidth: MAX_OVERLAY_WIDTH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+    borderRadius: spacing.xxl,
+    backgroundColor: colors.neutralFill,
+    boxShadow: [
+      { offsetX: 0, offsetY: 4, blurRadius: 16, spreadDistance: -4, color: fixedColors.backdrop },
+    ],
+  },
+  message: { flexShrink: 1 },
+}));
