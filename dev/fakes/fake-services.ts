@@ -63,6 +63,7 @@ export function createFakeServices(): FakeServices {
     ...downloads,
     databasePath,
     openDatabase: () => openNodeDatabase(databasePath),
+    deleteDatabase: async () => rmSync(databasePath, { force: true }),
     billing: createFakeBilling(createFakeSecretStorage(), 0),
     brightness: createFakeLevelControl(0.5),
     discovery: createFakeDiscovery(),

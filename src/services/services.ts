@@ -16,6 +16,7 @@ import type { SecretStorage } from './secret-storage';
 /** Everything that needs native code. Each entry point passes its own implementation to `Root`. */
 export interface Services {
   openDatabase(): Promise<Database>;
+  deleteDatabase(): Promise<void>;
   billing: Billing;
   brightness: LevelControl;
   discovery: Discovery;

@@ -1,0 +1,48 @@
+import { deleteSqliteDatabase, openSqliteDatabase } from '@/platform/sqlite-database';
+import type { SecretStorage } from '@/services/secret-storage';
+import type { Services } from '@/services/services';
+
+import { createFakeBilling } from '../fakes/fake-billing';
+import { createFakeDiscovery } from '../fakes/fake-discovery';
+import { createFakeDisplay } from '../fakes/fake-display';
+import { createFakeLevelControl } from '../fakes/fake-level-control';
+import { createFakeMediaControls } from '../fakes/fake-media-controls';
+import { createFakeNetwork } from '../fakes/fake-network';
+import { createFakeNotifications } from '../fakes/fake-notifications';
+import { previewDownloadStorage, previewFileTransfer } from './preview-downloads';
+import { createPreviewEngines } from './preview-engines';
+import { previewFilePicker } from './preview-file-picker';
+
+const secretStorage: SecretStorage = {
+  getSecret: async (key) => localStorage.getItem(key),
+  setSecret: async (key, value) => localStorage.setItem(key, value),
+  deleteSecret: async (key) => localStorage.removeItem(key),
+};
+
+/** Services for the browser. The console and browser tests control the fakes as `previewFakes`. */
+export function createPreviewServices(): Services {
+  const fakes = {
+    billing: createFakeBilling(secretStorage),
+    brightness: createFakeLevelControl(0.5),
+    discovery: createFakeDiscovery(),
+    display: createFakeDisplay(),
+    mediaControls: createFakeMediaControls(),
+    network: createFakeNetwork(),
+    notifications: createFakeNotifications(),
+    volume: createFakeLevelControl(0.4),
+  };
+  Object.assign(globalThis, { previewFakes: fakes });
+  window.addEventListener('online', () => fakes.network.setNetworkType('wifi'));
+  window.addEventListener('offline', () => fakes.network.setNetworkType('none'));
+
+  return {
+    ...fakes,
+    openDatabase: openSqliteDatabase,
+    deleteDatabase: deleteSqliteDatabase,
+    downloadStorage: previewDownloadStorage,
+    engines: createPreviewEngines(),
+    filePicker: previewFilePicker,
+    fileTransfer: previewFileTransfer,
+    secretStorage,
+  };
+}
