@@ -1,4 +1,10 @@
 import { preferencesMigration } from './migrations/001-preferences';
+import { receiversMigration } from './migrations/002-receivers';
+import { positionsMigration } from './migrations/004-positions';
 
 /** Append only: a released migration is never edited, removed or reordered. */
-export const MIGRATIONS: readonly string[] = [preferencesMigration];
+export const MIGRATIONS: readonly string[] = [
+  preferencesMigration,
+  receiversMigration,
+  positionsMigration,
+];

@@ -3,6 +3,8 @@ import { components } from './en/components';
 import { format } from './en/format';
 import { languages } from './en/languages';
 import { player } from './en/player';
+import { receiverErrors } from './en/receiver-errors';
+import { receivers } from './en/receivers';
 import { startup } from './en/startup';
 
 export const english = {
@@ -11,5 +13,7 @@ export const english = {
   format,
   languages,
   player,
+  receiverErrors,
+  receivers,
   startup,
 };

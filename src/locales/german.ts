@@ -3,6 +3,8 @@ import { components } from './de/components';
 import { format } from './de/format';
 import { languages } from './de/languages';
 import { player } from './de/player';
+import { receiverErrors } from './de/receiver-errors';
+import { receivers } from './de/receivers';
 import { startup } from './de/startup';
 import type { english } from './english';
 
@@ -12,5 +14,7 @@ export const german: typeof english = {
   format,
   languages,
   player,
+  receiverErrors,
+  receivers,
   startup,
 };

@@ -1,0 +1,8 @@
+import { router } from 'expo-router';
+
+export const EDITOR_PATH = '/receiver-editor';
+
+/** Without `receiverId` the editor adds a receiver. */
+export function openReceiverEditor(receiverId?: string | null): void {
+  router.push({ pathname: EDITOR_PATH, params: receiverId ? { id: receiverId } : {} });
+}

@@ -1,0 +1,34 @@
+import type { receivers as english } from '../en/receivers';
+
+export const receivers: typeof english = {
+  title: 'Receiver',
+  add: 'Hinzufügen',
+  addReceiver: 'Receiver hinzufügen',
+  editReceiver: 'Receiver bearbeiten',
+  addYourReceiver: 'Verbinde deinen Receiver',
+  tagline: 'Live-TV, Radio und deine Aufnahmen, in jedem Zimmer.',
+  webInterfaceHint: 'Sein Webinterface muss eingeschaltet sein.',
+  playLocalFile: 'Datei auf diesem Gerät abspielen',
+  skip: 'Später',
+  away: 'Unterwegs',
+  status: {
+    online: 'Online',
+    offline: 'Offline',
+    authError: 'Anmeldefehler',
+    unknown: 'Nicht verbunden',
+    checking: 'Wird geprüft',
+  },
+  headerLabel: '%{name}, %{status}. Receiver anzeigen',
+  listTime: 'Stand der Liste: %{time}',
+  menuLabel: 'Optionen für %{name}',
+  deleteTitle: '%{name} löschen?',
+  deleteMessage:
+    'Passwort und gespeicherte Listen werden von diesem Gerät entfernt. Deine Downloads bleiben erhalten.',
+  discovery: {
+    title: 'In der Nähe gefunden',
+    searching: 'Suche nach Receivern in der Nähe',
+    needsLogin: 'Anmeldung nötig',
+    permissionDeniedTitle: 'Kein Zugriff auf das lokale Netzwerk',
+    permissionDeniedDetail: 'Sidetuner braucht ihn, um deinen Receiver zu finden und zu erreichen.',
+  },
+};

@@ -1,0 +1,32 @@
+export const receivers = {
+  title: 'Receivers',
+  add: 'Add',
+  addReceiver: 'Add receiver',
+  editReceiver: 'Edit receiver',
+  addYourReceiver: 'Add your receiver',
+  tagline: 'Live TV, radio and your recordings, in every room of the house.',
+  webInterfaceHint: 'Its web interface must be switched on.',
+  playLocalFile: 'Play a file on this device',
+  skip: 'Not now',
+  away: 'Away',
+  status: {
+    online: 'Online',
+    offline: 'Offline',
+    authError: 'Auth error',
+    unknown: 'Not connected',
+    checking: 'Checking',
+  },
+  headerLabel: '%{name}, %{status}. Show receivers',
+  listTime: 'Showing the list from %{time}',
+  menuLabel: 'Options for %{name}',
+  deleteTitle: 'Delete %{name}?',
+  deleteMessage:
+    'Its password and saved lists are removed from this device. Your downloads are kept.',
+  discovery: {
+    title: 'Found nearby',
+    searching: 'Looking for receivers nearby',
+    needsLogin: 'Login needed',
+    permissionDeniedTitle: 'Local network access is off',
+    permissionDeniedDetail: 'Sidetuner needs it to find and reach your receiver.',
+  },
+};
