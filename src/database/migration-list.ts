@@ -1,10 +1,12 @@
 import { preferencesMigration } from './migrations/001-preferences';
 import { receiversMigration } from './migrations/002-receivers';
 import { positionsMigration } from './migrations/004-positions';
+import { premiumMigration } from './migrations/008-premium';
 
 /** Append only: a released migration is never edited, removed or reordered. */
 export const MIGRATIONS: readonly string[] = [
   preferencesMigration,
   receiversMigration,
   positionsMigration,
+  premiumMigration,
 ];

@@ -1,4 +1,5 @@
 import { common } from './en/common';
+import { premium } from './en/premium';
 import { components } from './en/components';
 import { format } from './en/format';
 import { languages } from './en/languages';
@@ -9,6 +10,7 @@ import { startup } from './en/startup';
 
 export const english = {
   common,
+  premium,
   components,
   format,
   languages,

@@ -1,4 +1,5 @@
 import { common } from './de/common';
+import { premium } from './de/premium';
 import { components } from './de/components';
 import { format } from './de/format';
 import { languages } from './de/languages';
@@ -10,6 +11,7 @@ import type { english } from './english';
 
 export const german: typeof english = {
   common,
+  premium,
   components,
   format,
   languages,

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { ToastProvider } from '@/components/toast';
+import { usePreference } from '@/features/preferences/use-preference';
+import { PremiumProvider } from '@/features/premium/premium-provider';
+import { ThemeProvider } from '@/theme/theme-provider';
+
+import { CrashScreen } from './crash-screen';
+import { RootStack } from './root-stack';
+
+/** The features' providers around the navigator, outermost first in import order. */
+export function AppShell(): ReactNode {
+  const appearance = usePreference('appearance');
+
+  return (
+    <ThemeProvider appearance={appearance}>
+      <ErrorBoundary FallbackComponent={CrashScreen}>
+        <ToastProvider>
+          <PremiumProvider>
+            <RootStack />
+          </PremiumProvider>
+        </ToastProvider>
+      </ErrorBoundary>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,23 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useTheme } from '@/theme/theme-provider';
+
+import { useHideSplashScreen } from './use-hide-splash-screen';
+
+export function RootStack(): ReactNode {
+  const { colors } = useTheme();
+  useHideSplashScreen();
+
+  return (
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        contentStyle: { backgroundColor: colors.screenBackground },
+      }}
+    >
+      <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="paywall" options={{ presentation: 'modal' }} />
+    </Stack>
+  );
+}
