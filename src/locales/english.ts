@@ -1,4 +1,5 @@
 import { common } from './en/common';
+import { settings } from './en/settings';
 import { premium } from './en/premium';
 import { components } from './en/components';
 import { format } from './en/format';
@@ -10,6 +11,7 @@ import { startup } from './en/startup';
 
 export const english = {
   common,
+  settings,
   premium,
   components,
   format,

@@ -1,4 +1,5 @@
 import { common } from './de/common';
+import { settings } from './de/settings';
 import { premium } from './de/premium';
 import { components } from './de/components';
 import { format } from './de/format';
@@ -11,6 +12,7 @@ import type { english } from './english';
 
 export const german: typeof english = {
   common,
+  settings,
   premium,
   components,
   format,
