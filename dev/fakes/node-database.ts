@@ -6,7 +6,7 @@ import { createDatabase, type Database, type SqlValue } from '@/database/databas
 export async function openNodeDatabase(filePath: string): Promise<Database> {
   const sqlite = new WasmDatabase(filePath);
   // expo-sqlite starts with foreign keys off; this driver starts with them on.
-  sqlite.exec('PRAGMA foreign_keys = OFF; PRAGMA synchronous = OFF');
+  sqlite.exec('PRAGMA foreign_keys = OFF');
   return createDatabase({
     exec: async (script) => sqlite.exec(script),
     run: async (statement, parameters) => {

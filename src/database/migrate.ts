@@ -12,7 +12,7 @@ export async function migrateDatabase(
   database: Database,
   migrations: readonly string[],
 ): Promise<void> {
-  await database.exec('PRAGMA foreign_keys = ON');
+  await database.exec('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
   const [row] = await database.all<{ user_version: number }>('PRAGMA user_version');
   const storedVersion = row?.user_version ?? 0;
   if (storedVersion > migrations.length) {

@@ -1,4 +1,4 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { createDatabase, type Database } from '@/database/database';
 
@@ -6,7 +6,6 @@ const DATABASE_FILE_NAME = 'sidetuner.db';
 
 export async function openSqliteDatabase(): Promise<Database> {
   const sqlite = await openDatabaseAsync(DATABASE_FILE_NAME);
-  await sqlite.execAsync('PRAGMA journal_mode = WAL');
   return createDatabase({
     exec: (script) => sqlite.execAsync(script),
     run: async (statement, parameters = []) => {
@@ -15,4 +14,8 @@ export async function openSqliteDatabase(): Promise<Database> {
     all: (statement, parameters = []) => sqlite.getAllAsync(statement, parameters),
     close: () => sqlite.closeAsync(),
   });
+}
+
+export function deleteSqliteDatabase(): Promise<void> {
+  return deleteDatabaseAsync(DATABASE_FILE_NAME);
 }

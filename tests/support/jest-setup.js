@@ -1,6 +1,10 @@
 require('@shopify/flash-list/jestSetup');
+require('react-native-gesture-handler/jestSetup');
 
-// The setup above mocks the layout measurements, which is needed, and FlashList, which is not.
+// FlashList's setup mocks the layout measurements, which is needed, and FlashList, which is not.
 jest.dontMock('@shopify/flash-list');
 
 Object.assign(globalThis, globalThis.nodeNetworkGlobals);
+
+// Otherwise `waitFor` fast-forwards a skippable clock while it waits for a real socket.
+process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';

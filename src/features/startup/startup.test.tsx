@@ -1,0 +1,67 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { readFileSync, writeFileSync } from 'node:fs';
+
+import { openNodeDatabase } from '../../../dev/fakes/node-database';
+import { createTestApp } from '../../../tests/support/test-app';
+
+const DAMAGED_CONTENT =
+  'This is not an SQLite file, although it is long enough for a header.'.repeat(9);
+
+/** An app that opens its database file itself, as on a phone. */
+async function createAppWithDatabaseFile() {
+  const app = await createTestApp();
+  await app.database.close();
+  app.services.openDatabase = () => openNodeDatabase(app.services.databasePath);
+  return app;
+}
+
+async function launchWithDamagedDatabase() {
+  const app = await createAppWithDatabaseFile();
+  const intactContent = readFileSync(app.services.databasePath);
+  writeFileSync(app.services.databasePath, DAMAGED_CONTENT);
+  await app.launch();
+  return { app, intactContent };
+}
+
+describe('a database that fails to open', () => {
+  it('is explained', async () => {
+    await launchWithDamagedDatabase();
+
+    expect(await screen.findByText('Your data could not be opened')).toBeOnTheScreen();
+  });
+
+  it('opens on Retry once the cause is gone', async () => {
+    const { app, intactContent } = await launchWithDamagedDatabase();
+    writeFileSync(app.services.databasePath, intactContent);
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+
+    expect(await screen.findByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
+  });
+
+  it('is replaced after a confirmed reset', async () => {
+    await launchWithDamagedDatabase();
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Reset app data' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Reset' }));
+
+    expect(await screen.findByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
+  });
+
+  it('asks for an update when a later release wrote it', async () => {
+    const app = await createTestApp();
+    await app.database.exec('PRAGMA user_version = 999');
+
+    await app.launch();
+
+    expect(await screen.findByText(/newer version of Sidetuner/)).toBeOnTheScreen();
+  });
+});
+
+it('offers the channels when a link has no screen', async () => {
+  const app = await createTestApp();
+
+  await app.launch('/no-such-screen');
+
+  expect(await screen.findByRole('button', { name: 'Show channels' })).toBeOnTheScreen();
+});

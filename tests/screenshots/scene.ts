@@ -1,0 +1,27 @@
+import type { PreviewApp, PreviewOptions, ReceiverOptions } from '../e2e/support/preview-app';
+
+export interface Variant extends Required<Pick<PreviewOptions, 'device' | 'language'>> {
+  appearance: 'dark' | 'light';
+}
+
+export const VARIANTS = {
+  dark: { device: 'phone', language: 'en', appearance: 'dark' },
+  light: { device: 'phone', language: 'en', appearance: 'light' },
+  'small-german': { device: 'smallPhone', language: 'de', appearance: 'dark' },
+  landscape: { device: 'landscapePhone', language: 'en', appearance: 'dark' },
+  tablet: { device: 'tablet', language: 'en', appearance: 'dark' },
+} satisfies Record<string, Variant>;
+
+export type VariantName = keyof typeof VARIANTS;
+
+/** On phones only the Player rotates, so `landscape` is not among them. */
+export const DEFAULT_VARIANT_NAMES: VariantName[] = ['dark', 'light', 'small-german', 'tablet'];
+
+/** A walk through the app that saves a picture with `capture` at each state. */
+export interface Scene {
+  name: string;
+  variantNames?: VariantName[];
+  receiver?: ReceiverOptions;
+  /** Starts on the first-run screen of a fresh installation. */
+  run(app: PreviewApp, capture: (stateName: string) => Promise<void>): Promise<void>;
+}
