@@ -22,8 +22,10 @@ async function loadScenes(): Promise<Scene[]> {
 
 async function selectLightAppearance(app: PreviewApp): Promise<void> {
   await app.getControl('tab', 'components.tabs.settings').click();
-  await app.page.getByRole('button', { name: app.translate('settings.appearance') }).click();
-  await app.getControl('radio', 'settings.appearances.light').click();
+  await app.page
+    .getByRole('button', { name: app.translate('settings.display.appearance') })
+    .click();
+  await app.getControl('radio', 'settings.display.light').click();
   await app.getControl('tab', 'components.tabs.tv').click();
 }
 
