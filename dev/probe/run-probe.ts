@@ -1,0 +1,34 @@
+import { createReceiverClient } from '@/enigma2/receiver-client';
+import { isReceiverError } from '@/enigma2/receiver-error';
+
+import { parseArguments } from './arguments';
+import { runCommand } from './commands';
+
+export interface ProbeResult {
+  exitCode: 0 | 1;
+  output: unknown;
+}
+
+export async function runProbe(args: string[]): Promise<ProbeResult> {
+  let probeArguments: ReturnType<typeof parseArguments>;
+  try {
+    probeArguments = parseArguments(args);
+  } catch (error) {
+    return createFailure('usage', (error as Error).message);
+  }
+  try {
+    const client = createReceiverClient(probeArguments.connection);
+    return { exitCode: 0, output: await runCommand(client, probeArguments.command) };
+  } catch (error) {
+    if (!isReceiverError(error)) throw error;
+    const hasDetail = error.kind !== 'refused' && error.receiverText !== null;
+    return createFailure(
+      error.kind,
+      hasDetail ? `${error.message}: ${error.receiverText}` : error.message,
+    );
+  }
+}
+
+function createFailure(kind: string, message: string): ProbeResult {
+  return { exitCode: 1, output: { error: { kind, message } } };
+}
