@@ -15,13 +15,18 @@ export type PlaybackFailureKind =
   | 'scrambled'
   | 'noData'
   | 'unreachable'
+  | 'untrustedCertificate'
+  | 'tlsFailure'
+  /** Any other HTTP status outside 2xx. */
+  | 'httpStatus'
   | 'missingFile'
   | 'unsupportedFormat'
   /** Playback had started, and every reconnect attempt failed. */
   | 'connectionLost';
 
 export type PlaybackFailure =
-  | { kind: PlaybackFailureKind }
+  /** `receiverText` holds the receiver's own words, fit to show as they are. */
+  | { kind: PlaybackFailureKind; status?: number | null; receiverText?: string | null }
   /** `resolveLocations` rejected with `error`. */
   | { kind: 'unresolved'; error: unknown };
 

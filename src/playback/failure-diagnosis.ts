@@ -1,0 +1,36 @@
+import { inspectStream } from '@/enigma2/inspect-stream';
+
+import type { PlaybackFailure } from './playback-state';
+import type { FailedStream } from './reducer/session-messages';
+import { moveCredentialsToHeader } from './url-credentials';
+
+/** libVLC reports no HTTP status, so the first bytes are read once more. This is not a retry. */
+export async function diagnoseFailure(
+  { url, mode, isTimeout }: FailedStream,
+  signal: AbortSignal,
+): Promise<PlaybackFailure> {
+  const { uri, headers } = moveCredentialsToHeader(url);
+  // It rejects only when `signal` aborts, which makes the result stale.
+  const inspection = await inspectStream({ url: uri, headers }, { signal }).catch(() => null);
+  if (!inspection) return { kind: 'unavailable' };
+
+  const { kind, status, receiverText } = inspection;
+  if (kind === 'ok') {
+    return { kind: mode === 'movie' && !isTimeout ? 'unsupportedFormat' : 'unavailable' };
+  }
+  if (kind === 'fileMissing') return { kind: 'missingFile' };
+  return { kind, status, receiverText };
+}
+
+/** Returns `null` when the size is unknown for any reason. */
+export async function readFileSize(url: string, signal: AbortSignal): Promise<number | null> {
+  const { uri, headers } = moveCredentialsToHeader(url);
+  const response = await fetch(uri, {
+    method: 'HEAD',
+    headers,
+    signal,
+    credentials: 'omit',
+    redirect: 'manual',
+  }).catch(() => null);
+  return (response?.ok && Number(response.headers.get('Content-Length'))) || null;
+}
