@@ -1,3 +1,4 @@
+import { channels } from './en/channels';
 import { common } from './en/common';
 import { settings } from './en/settings';
 import { premium } from './en/premium';
@@ -7,9 +8,11 @@ import { languages } from './en/languages';
 import { player } from './en/player';
 import { receiverErrors } from './en/receiver-errors';
 import { receivers } from './en/receivers';
+import { receiverEditor } from './en/receiver-editor';
 import { startup } from './en/startup';
 
 export const english = {
+  channels,
   common,
   settings,
   premium,
@@ -19,5 +22,6 @@ export const english = {
   player,
   receiverErrors,
   receivers,
+  receiverEditor,
   startup,
 };

@@ -1,3 +1,4 @@
+import { channels } from './de/channels';
 import { common } from './de/common';
 import { settings } from './de/settings';
 import { premium } from './de/premium';
@@ -7,10 +8,12 @@ import { languages } from './de/languages';
 import { player } from './de/player';
 import { receiverErrors } from './de/receiver-errors';
 import { receivers } from './de/receivers';
+import { receiverEditor } from './de/receiver-editor';
 import { startup } from './de/startup';
 import type { english } from './english';
 
 export const german: typeof english = {
+  channels,
   common,
   settings,
   premium,
@@ -20,5 +23,6 @@ export const german: typeof english = {
   player,
   receiverErrors,
   receivers,
+  receiverEditor,
   startup,
 };

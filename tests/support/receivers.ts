@@ -5,6 +5,9 @@ import type { ReceiverSettings } from '@/features/receivers/receiver';
 import { loadReceiverStore } from '@/features/receivers/receiver-store';
 import type { SecretStorage } from '@/services/secret-storage';
 
+import type { FakeReceiver } from '../../dev/receiver/fake-receiver';
+import { createTestApp, startReceiver, type TestApp } from './test-app';
+
 export interface StoredReceiverOptions extends Partial<ReceiverSettings> {
   host: string;
   webPort: number;
@@ -32,4 +35,51 @@ export async function storeReceiver(
   };
   await store.saveReceiver(receiverId, { ...defaults, ...settings }, password ?? null);
   return receiverId;
+}
+
+/** Stores the stand-in `receiver` with its ports and the login that it requires. */
+export function storeFakeReceiver(
+  app: TestApp,
+  receiver: FakeReceiver,
+  settings?: Partial<StoredReceiverOptions>,
+): Promise<string> {
+  const { host, webPort, streamPort } = receiver;
+  const { webLogin, streamLogin } = receiver.getOptions();
+  return storeReceiver(
+    { database: app.database, secretStorage: app.services.secretStorage },
+    {
+      host,
+      webPort,
+      streamPort,
+      ...(webLogin ?? streamLogin),
+      streamAuth: streamLogin !== null,
+      ...settings,
+    },
+  );
+}
+
+interface SetupOptions {
+  receiver?: Parameters<typeof startReceiver>[0];
+  settings?: Partial<StoredReceiverOptions>;
+}
+
+interface AppWithReceiver {
+  app: TestApp;
+  receiver: FakeReceiver;
+  receiverId: string;
+}
+
+/** An app that has stored a running stand-in receiver, and has not been launched yet. */
+export async function createAppWithReceiver(options: SetupOptions = {}): Promise<AppWithReceiver> {
+  const [app, receiver] = await Promise.all([createTestApp(), startReceiver(options.receiver)]);
+  return { app, receiver, receiverId: await storeFakeReceiver(app, receiver, options.settings) };
+}
+
+export async function launchWithReceiver({
+  url,
+  ...options
+}: SetupOptions & { url?: string } = {}): Promise<AppWithReceiver> {
+  const setup = await createAppWithReceiver(options);
+  await setup.app.launch(url);
+  return setup;
 }

@@ -110,6 +110,7 @@ export async function loadReceiverManager({
       getLink(receiverId).reset();
       restartReceiverQueries(queryClient, receiverId);
       await store.saveObservations(receiverId, observations);
+      getLink(receiverId).check();
     },
     async deleteReceiver(receiverId) {
       await store.deleteReceiver(receiverId);

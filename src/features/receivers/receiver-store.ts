@@ -61,7 +61,8 @@ export async function loadReceiverStore(
     password: string | null,
     changeRow: () => Promise<void>,
   ): Promise<void> {
-    const previousPassword = await getPassword(receiverId);
+    // An unreadable entry, as after a restored backup, must not prevent its own replacement.
+    const previousPassword = await getPassword(receiverId).catch(() => null);
     await setPassword(receiverId, password);
     try {
       await changeRow();

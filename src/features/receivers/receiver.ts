@@ -5,6 +5,8 @@ import type {
   WebAddress,
 } from '@/enigma2/types';
 
+export const DEFAULT_PORTS = { http: 80, https: 443, stream: 8001 };
+
 export type ReceiverStatus = 'online' | 'offline' | 'authError' | 'unknown';
 export type ReceiverLocation = 'home' | 'away';
 

@@ -1,5 +1,4 @@
 import { identifyReceiver } from '@/enigma2/identify-receiver';
-import { isReceiverError } from '@/enigma2/receiver-error';
 
 import { getAddress, type ReceiverLocation, type ReceiverSettings } from './receiver';
 import { isUnreachableError, OtherDeviceError } from './receiver-status';
@@ -21,10 +20,14 @@ export async function verifyLocation(
   const address = getAddress(settings, location);
   const identity = await identifyReceiver(address, { signal });
   if (identity.kind === 'receiver') return location;
-  if (!isReceiverError(identity.error, 'unauthorized')) throw identity.error;
+  const { kind, status, message } = identity.error;
   // A reverse proxy asks for the login with its own realm; its certificate identifies it.
-  if (location === 'away' && address.useHttps) return location;
-  throw new OtherDeviceError(`The ${location} address requests a login for a foreign realm`);
+  if (kind === 'unauthorized' && location === 'away' && address.useHttps) return location;
+  // A receiver can send a redirect or a 5xx too, and those have their own messages.
+  const isOtherDevice = kind === 'unauthorized' || kind === 'invalidResponse' || status === 404;
+  throw isOtherDevice
+    ? new OtherDeviceError(`At the ${location} address: ${message}`)
+    : identity.error;
 }
 
 function waitForHeadStart(homeProbe: Promise<unknown>): Promise<void> {

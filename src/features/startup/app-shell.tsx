@@ -4,6 +4,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { ToastProvider } from '@/components/toast';
 import { usePreference } from '@/features/preferences/use-preference';
 import { PremiumProvider } from '@/features/premium/premium-provider';
+import { ReceiversProvider } from '@/features/receivers/receivers-provider';
 import { ThemeProvider } from '@/theme/theme-provider';
 
 import { CrashScreen } from './crash-screen';
@@ -17,9 +18,11 @@ export function AppShell(): ReactNode {
     <ThemeProvider appearance={appearance}>
       <ErrorBoundary FallbackComponent={CrashScreen}>
         <ToastProvider>
-          <PremiumProvider>
-            <RootStack />
-          </PremiumProvider>
+          <ReceiversProvider>
+            <PremiumProvider>
+              <RootStack />
+            </PremiumProvider>
+          </ReceiversProvider>
         </ToastProvider>
       </ErrorBoundary>
     </ThemeProvider>

@@ -17,6 +17,7 @@ export function RootStack(): ReactNode {
       }}
     >
       <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="receiver-editor" options={{ presentation: 'fullScreenModal' }} />
       <Stack.Screen name="paywall" options={{ presentation: 'modal' }} />
     </Stack>
   );

@@ -9,7 +9,6 @@ export const receivers: typeof english = {
   tagline: 'Live-TV, Radio und deine Aufnahmen, in jedem Zimmer.',
   webInterfaceHint: 'Sein Webinterface muss eingeschaltet sein.',
   playLocalFile: 'Datei auf diesem Gerät abspielen',
-  skip: 'Später',
   away: 'Unterwegs',
   status: {
     online: 'Online',
@@ -20,14 +19,14 @@ export const receivers: typeof english = {
   },
   headerLabel: '%{name}, %{status}. Receiver anzeigen',
   listTime: 'Stand der Liste: %{time}',
+  listHint:
+    'Tippe auf einen Receiver, um ihn zu nutzen. Wische nach links, um ihn zu bearbeiten oder zu löschen.',
   menuLabel: 'Optionen für %{name}',
   deleteTitle: '%{name} löschen?',
   deleteMessage:
     'Passwort und gespeicherte Listen werden von diesem Gerät entfernt. Deine Downloads bleiben erhalten.',
   discovery: {
     title: 'In der Nähe gefunden',
-    searching: 'Suche nach Receivern in der Nähe',
-    needsLogin: 'Anmeldung nötig',
     permissionDeniedTitle: 'Kein Zugriff auf das lokale Netzwerk',
     permissionDeniedDetail: 'Sidetuner braucht ihn, um deinen Receiver zu finden und zu erreichen.',
   },

@@ -7,7 +7,6 @@ export const receivers = {
   tagline: 'Live TV, radio and your recordings, in every room of the house.',
   webInterfaceHint: 'Its web interface must be switched on.',
   playLocalFile: 'Play a file on this device',
-  skip: 'Not now',
   away: 'Away',
   status: {
     online: 'Online',
@@ -18,14 +17,13 @@ export const receivers = {
   },
   headerLabel: '%{name}, %{status}. Show receivers',
   listTime: 'Showing the list from %{time}',
+  listHint: 'Tap a receiver to use it. Swipe left to edit or delete.',
   menuLabel: 'Options for %{name}',
   deleteTitle: 'Delete %{name}?',
   deleteMessage:
     'Its password and saved lists are removed from this device. Your downloads are kept.',
   discovery: {
     title: 'Found nearby',
-    searching: 'Looking for receivers nearby',
-    needsLogin: 'Login needed',
     permissionDeniedTitle: 'Local network access is off',
     permissionDeniedDetail: 'Sidetuner needs it to find and reach your receiver.',
   },

@@ -1,0 +1,1 @@
+export { ReceiverEditorScreen as default } from '@/features/receivers/editor/receiver-editor-screen';

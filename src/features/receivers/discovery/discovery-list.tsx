@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+
+import { playSelectionHaptic } from '@/components/haptics';
+import { NoticeBanner } from '@/components/notice-banner';
+import { SettingGroup } from '@/components/setting-group';
+import { SettingRow } from '@/components/setting-row';
+import { translate } from '@/locales/translate';
+
+import { useReceivers } from '../use-receivers';
+import { useDiscoveredReceivers, type DiscoveredReceiver } from './use-discovered-receivers';
+
+/** The receivers nearby that are not stored yet. Renders nothing until there is one. */
+export function DiscoveryList({
+  onSelect,
+}: {
+  onSelect(receiver: DiscoveredReceiver): void;
+}): ReactNode {
+  const storedReceivers = useReceivers();
+  const { receivers, isPermissionDenied } = useDiscoveredReceivers();
+  const newReceivers = receivers.filter(
+    ({ address }) =>
+      !storedReceivers.some(
+        ({ host, webPort }) => host === address.host && webPort === address.webPort,
+      ),
+  );
+
+  if (isPermissionDenied) {
+    return (
+      <NoticeBanner
+        icon="wifi-outline"
+        title={translate('receivers.discovery.permissionDeniedTitle')}
+        detail={translate('receivers.discovery.permissionDeniedDetail')}
+        action={{ label: translate('common.openSettings'), onPress: () => Linking.openSettings() }}
+      />
+    );
+  }
+  if (newReceivers.length === 0) return null;
+  return (
+    <SettingGroup title={translate('receivers.discovery.title')}>
+      {newReceivers.map((receiver) => (
+        <SettingRow
+          key={`${receiver.address.host}:${receiver.address.webPort}`}
+          icon="tv-outline"
+          title={receiver.name}
+          detail={receiver.address.host}
+          onPress={() => {
+            playSelectionHaptic();
+            onSelect(receiver);
+          }}
+        />
+      ))}
+    </SettingGroup>
+  );
+}

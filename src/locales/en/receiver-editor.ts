@@ -1,0 +1,76 @@
+export const receiverEditor = {
+  name: 'Name',
+  namePlaceholder: 'Living room',
+  username: 'Username',
+  password: 'Password',
+  optional: 'Optional',
+  streamAuth: 'Use stream authentication',
+  streamAuthDetail: 'Send the password with streams too',
+  streamWithoutEncryption: 'Stream without encryption',
+  streamWithoutEncryptionDetail: 'Most receivers have no HTTPS on the stream port',
+  locations: { home: 'Home', away: 'Away' },
+  home: {
+    host: 'Host',
+    hostPlaceholder: 'IP address or host name',
+    webPort: 'Web port',
+    streamPort: 'Stream port',
+    useHttps: 'Use HTTPS',
+  },
+  away: {
+    host: 'Away host',
+    hostPlaceholder: 'VPN address or domain',
+    webPort: 'Away web port',
+    streamPort: 'Away stream port',
+    useHttps: 'Use HTTPS away',
+  },
+  awayDetail: 'A second address for outside your home',
+  awayAdvice:
+    'Sidetuner uses the address that answers. A VPN is the safe way in: without one or HTTPS, others can read your password.',
+  test: 'Test',
+  save: 'Save',
+  connected: 'Connected',
+  imageVersion: 'Image version %{version}',
+  onlyWebPortFailed: 'This concerns the web port. The stream port answers.',
+  savedWithProblem: 'Saved. %{problem}',
+  saveFailedTitle: 'The receiver could not be saved',
+  saveFailedDetail: 'Your entries are still here. Free some storage and try again.',
+  discardTitle: 'Discard your changes?',
+  discardMessage: 'They have not been saved.',
+  discard: 'Discard',
+  errors: {
+    nameMissing: 'Enter a name.',
+    nameTooLong: 'Use at most %{maximum} characters.',
+    hostMissing: 'Enter the receiver’s IP address or host name.',
+    hostInvalid: 'Enter an IP address or host name, such as 192.168.1.40.',
+    portInvalid: 'Enter a number from 1 to 65535.',
+    usernameMissing: 'Enter the username, usually root.',
+    usernameInvalid: 'A username cannot contain a colon.',
+  },
+  streamPortProblems: {
+    unreachable: {
+      title: 'Stream port not reachable',
+      detail: 'Live TV and radio need it. Check the stream port, usually 8001.',
+    },
+    loginMissing: {
+      title: 'Stream port needs a login',
+      detail: 'Switch on “Use stream authentication”.',
+    },
+    unauthorized: {
+      title: 'Stream authentication failed',
+      detail: 'The stream port did not accept the username or password.',
+    },
+    plainHttpOnly: {
+      title: 'Stream port has no HTTPS',
+      detail:
+        'Live TV and radio play only without encryption. Lists and recordings stay encrypted.',
+    },
+    untrustedCertificate: {
+      title: 'Stream port certificate not trusted',
+      detail: 'Install a certificate there that this device trusts.',
+    },
+    tlsFailure: {
+      title: 'HTTPS failed on the stream port',
+      detail: 'Check the stream port, or stream without encryption.',
+    },
+  },
+};
