@@ -1,4 +1,3 @@
-import { moveCredentialsToHeader, type HttpSource } from '@/platform/url-credentials';
 import type {
   EngineEventPayload,
   EngineKind,
@@ -6,6 +5,7 @@ import type {
   EngineRequest,
   PlaybackEngine,
 } from '@/playback/playback-engine';
+import { moveCredentialsToHeader, type HttpSource } from '@/playback/url-credentials';
 
 import { resolveDownloadUri } from './preview-downloads';
 import { attachTransportStream } from './transport-stream-player';

@@ -3,7 +3,7 @@ import type { SecretStorage } from '@/services/secret-storage';
 import type { Services } from '@/services/services';
 
 import { createFakeBilling } from '../fakes/fake-billing';
-import { createFakeDiscovery } from '../fakes/fake-discovery';
+import { createFakeDiscovery, type FakeDiscovery } from '../fakes/fake-discovery';
 import { createFakeDisplay } from '../fakes/fake-display';
 import { createFakeLevelControl } from '../fakes/fake-level-control';
 import { createFakeMediaControls } from '../fakes/fake-media-controls';
@@ -12,6 +12,7 @@ import { createFakeNotifications } from '../fakes/fake-notifications';
 import { previewDownloadStorage, previewFileTransfer } from './preview-downloads';
 import { createPreviewEngines } from './preview-engines';
 import { previewFilePicker } from './preview-file-picker';
+import { PREVIEW_RECEIVER_ADDRESS } from './preview-receiver-address';
 
 const secretStorage: SecretStorage = {
   getSecret: async (key) => localStorage.getItem(key),
@@ -31,6 +32,8 @@ export function createPreviewServices(): Services {
     notifications: createFakeNotifications(),
     volume: createFakeLevelControl(0.4),
   };
+  // A browser test announces its own receiver.
+  if (!navigator.webdriver) announcePreviewReceiver(fakes.discovery);
   Object.assign(globalThis, { previewFakes: fakes });
   window.addEventListener('online', () => fakes.network.setNetworkType('wifi'));
   window.addEventListener('offline', () => fakes.network.setNetworkType('none'));
@@ -45,4 +48,10 @@ export function createPreviewServices(): Services {
     fileTransfer: previewFileTransfer,
     secretStorage,
   };
+}
+
+function announcePreviewReceiver(discovery: FakeDiscovery): void {
+  const { host, webPort, streamPort } = PREVIEW_RECEIVER_ADDRESS;
+  discovery.announceService({ type: 'web', name: 'Living room', host, port: webPort });
+  discovery.announceService({ type: 'stream', name: 'Living room', host, port: streamPort });
 }

@@ -1,6 +1,6 @@
 import mpegts from 'mpegts.js';
 
-import type { HttpSource } from '@/platform/url-credentials';
+import type { HttpSource } from '@/playback/url-credentials';
 
 const BUFFER_AHEAD_SEC = 30;
 // Values of mpegts.js' LoaderStatus.

@@ -1,4 +1,4 @@
-import type { HttpSource } from '@/platform/url-credentials';
+import type { HttpSource } from '@/playback/url-credentials';
 
 const PACKET_SIZE_BYTES = 188;
 const PROBE_SIZE_BYTES = 500 * PACKET_SIZE_BYTES;

@@ -15,7 +15,7 @@ export function AspectFrame({ aspectMode, children }: AspectFrameProps): ReactNo
   const [size, setSize] = useState({ width: 0, height: 0 });
   const ratio = FORCED_RATIOS[aspectMode];
   const boxStyle = ratio
-    ? { width: Math.min(size.width, size.height * ratio), aspectRatio: ratio }
+    ? [styles.forcedBox, { width: Math.min(size.width, size.height * ratio), aspectRatio: ratio }]
     : StyleSheet.absoluteFill;
 
   return (
@@ -28,6 +28,8 @@ export function AspectFrame({ aspectMode, children }: AspectFrameProps): ReactNo
 }
 
 const styles = StyleSheet.create({
+  // Android's picture-in-picture shrinks the frame while React cannot update the width.
+  forcedBox: { maxWidth: '100%', maxHeight: '100%' },
   frame: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',

@@ -5,7 +5,7 @@ export interface DiscoveredService {
   /** `web` is `_http._tcp`, `stream` is `_e2stream._tcp`. */
   type: 'web' | 'stream';
   name: string;
-  /** An IPv4 address where the device has one. */
+  /** An IPv4 address. */
   host: string;
   port: number;
 }

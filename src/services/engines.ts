@@ -11,11 +11,10 @@ export type AspectMode = (typeof ASPECT_MODES)[number];
 
 export interface EngineViewProps {
   aspectMode: AspectMode;
-  /** When false, the engine pauses itself as the app leaves the foreground, except in picture-in-picture. */
-  playInBackground: boolean;
 }
 
 export interface EngineBinding {
+  /** Keeps playing in the background until the caller pauses it. */
   engine: PlaybackEngine;
   /** Fills its parent and ignores touches. libVLC plays only while this is mounted, radio included. */
   View: ComponentType<EngineViewProps>;

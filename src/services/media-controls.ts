@@ -10,6 +10,7 @@ export interface MediaControlsState {
   timeline: { positionSec: number; durationSec: number } | null;
 }
 
+/** Unplugged headphones and an iOS phone call arrive as `pause` while the controls are shown. */
 export type MediaCommand =
   { type: 'play' } | { type: 'pause' } | { type: 'stop' } | { type: 'seek'; positionSec: number };
 
@@ -17,6 +18,7 @@ export type MediaCommand =
 export interface MediaControls {
   /** Shows or updates the controls. The first call must happen in the foreground. */
   show(state: MediaControlsState): Promise<void>;
+  /** Also ends the iOS audio session, so call it only when playback has stopped. */
   hide(): Promise<void>;
   subscribe(listener: (command: MediaCommand) => void): Unsubscribe;
 }

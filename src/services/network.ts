@@ -5,6 +5,6 @@ export type NetworkType = 'wifi' | 'cellular' | 'other' | 'none';
 
 export interface Network {
   getNetworkType(): Promise<NetworkType>;
-  /** Also fires with an unchanged type, as when the device moves between two Wi-Fi networks. */
+  /** Fires when the type or the device's address changes, as between two Wi-Fi networks. */
   subscribe(listener: (networkType: NetworkType) => void): Unsubscribe;
 }

@@ -1,0 +1,23 @@
+const { withAppDelegate } = require('expo/config-plugins');
+
+const ANCHOR = '    let delegate = ReactNativeDelegate()\n';
+// src/platform/device-downloads.ts uses the same directory.
+const EXCLUSION_CODE = `    var downloadsUrl = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+      .appendingPathComponent("downloads", isDirectory: true)
+    var downloadsValues = URLResourceValues()
+    downloadsValues.isExcludedFromBackup = true
+    try? FileManager.default.createDirectory(at: downloadsUrl, withIntermediateDirectories: true)
+    try? downloadsUrl.setResourceValues(downloadsValues)
+
+`;
+
+/** Keeps downloads out of the iCloud backup. expo-file-system has no API for that. */
+module.exports = function withDownloadsExcludedFromBackup(config) {
+  return withAppDelegate(config, (modConfig) => {
+    const { contents } = modConfig.modResults;
+    if (contents.includes(EXCLUSION_CODE)) return modConfig;
+    if (!contents.includes(ANCHOR)) throw new Error(`AppDelegate.swift lacks "${ANCHOR.trim()}"`);
+    modConfig.modResults.contents = contents.replace(ANCHOR, EXCLUSION_CODE + ANCHOR);
+    return modConfig;
+  });
+};
