@@ -1,8 +1,5 @@
-import { FIELD_INDEX, FLAG, type ServiceReference } from './service-reference';
+import { FIELD_INDEX, FLAG, parseRelayUrl, type ServiceReference } from './service-reference';
 import type { ChannelKind } from './types';
-
-export const STREAM_RELAY_PORT = 17999;
-export const STREAM_RELAY_ORIGIN_PATTERN = /^http:\/\/(?:127\.0\.0\.1|localhost):17999(?=\/)/i;
 
 const PLAYABLE_URL_PATTERN = /^(?:https?|rtsp|rtmp[est]?|rtp|udp|mms[ht]?):\/\//i;
 
@@ -12,7 +9,7 @@ export function getChannelKind({ flags, path }: ServiceReference): ChannelKind {
   if (flags & FLAG.directory) return 'bouquet';
   // The stream port plays an absolute path as a file.
   if (path === '' || path.startsWith('/')) return 'service';
-  if (STREAM_RELAY_ORIGIN_PATTERN.test(path)) return 'streamRelay';
+  if (parseRelayUrl(path)) return 'streamRelay';
   return PLAYABLE_URL_PATTERN.test(path) ? 'iptv' : 'unsupported';
 }
 

@@ -5,7 +5,7 @@ import { createWebInterface } from './web-interface';
 export type Identification =
   /** `info` is null when the receiver needs a login or rejects this network. */
   | { kind: 'receiver'; info: ReceiverInfo | null }
-  | { kind: 'otherDevice' }
+  | { kind: 'otherDevice'; error: ReceiverError }
   | { kind: 'unreachable'; error: ReceiverError };
 
 const ENIGMA2_REALM_PATTERN = /^(?:OpenWebif|Enigma2)/i;
@@ -27,7 +27,7 @@ export async function identifyReceiver(
     if (isEnigma2Refusal(error)) return { kind: 'receiver', info: null };
     const hasAnswered =
       error.status !== null || isReceiverError(error, 'invalidResponse', 'refused');
-    return hasAnswered ? { kind: 'otherDevice' } : { kind: 'unreachable', error };
+    return { kind: hasAnswered ? 'otherDevice' : 'unreachable', error };
   }
 }
 

@@ -32,6 +32,7 @@ export const FLAG = {
 
 const REFERENCE_PATTERN = /^(\d{1,9}:\d{1,9}(?::[\dA-Fa-f]{1,8}){8})(?::([^:]*)(?::([^]*))?)?$/;
 const LEADING_ZEROS_PATTERN = /\b0+\B/g;
+const RELAY_URL_PATTERN = /^http:\/\/(?:127\.0\.0\.1|localhost):(\d+)\/(.+)/i;
 const PROVIDER_SEPARATOR = '•';
 
 /** Parses `type:flags:serviceType:SID:TSID:ONID:namespace:parentSID:parentTSID:0:path[:name]`. */
@@ -49,6 +50,13 @@ export function parseServiceReference(text: string): ServiceReference | null {
     name: match[3] ? decodeField(match[3].split(PROVIDER_SEPARATOR)[0] ?? '') : '',
     key: `${numericPart}:${path}`,
   };
+}
+
+/** A stream relay entry is a URL on the receiver's loopback address that wraps a reference. */
+export function parseRelayUrl(url: string): { port: number; reference: ServiceReference } | null {
+  const match = RELAY_URL_PATTERN.exec(url);
+  const reference = match?.[2] ? parseServiceReference(decodeField(match[2])) : null;
+  return match && reference && { port: Number(match[1]), reference };
 }
 
 /** Identifies a service regardless of its name suffix. Text that does not parse is its own key. */
@@ -73,10 +81,11 @@ function getTransponderKey(text: string): string | null {
   return fields?.slice(FIELD_INDEX.transportStreamId, FIELD_INDEX.namespace + 1).join(':') ?? null;
 }
 
-// A reference with a path names a URL, file or bouquet; its numeric fields only map EPG data.
+// The numeric fields of a reference with a path only map EPG data; they name no transponder.
 function parseBroadcastReference(text: string): ServiceReference | null {
   const reference = parseServiceReference(text);
-  return reference && !reference.path && !(reference.flags & FLAG.marker) ? reference : null;
+  if (!reference || reference.flags & FLAG.marker) return null;
+  return reference.path ? (parseRelayUrl(reference.path)?.reference ?? null) : reference;
 }
 
 // Enigma2 escapes only these two characters; other escapes belong to the URL in the field.

@@ -1,4 +1,3 @@
-import { STREAM_RELAY_ORIGIN_PATTERN, STREAM_RELAY_PORT } from './channel-kind';
 import {
   buildOrigin,
   createResource,
@@ -7,7 +6,7 @@ import {
   parseResourceUrl,
   type QueryParameters,
 } from './http/urls';
-import { parseServiceReference, type ServiceReference } from './service-reference';
+import { parseRelayUrl, parseServiceReference, type ServiceReference } from './service-reference';
 import type {
   Channel,
   HttpResource,
@@ -20,6 +19,8 @@ export interface StreamEncoding {
   quality: StreamQuality;
   transcoding: Transcoding | null;
 }
+
+const DEFAULT_RELAY_PORT = 17999;
 
 /** `bitrate` is in bit/s. `original` leaves the choice to the receiver. */
 export const QUALITY_PARAMETERS: Record<StreamQuality, QueryParameters> = {
@@ -79,10 +80,9 @@ function buildRelayResource(
   connection: ReceiverConnection,
   reference: ServiceReference,
 ): HttpResource {
-  const path = reference.path
-    ? reference.path.replace(STREAM_RELAY_ORIGIN_PATTERN, '')
-    : buildStreamPath(reference);
-  return createResource(buildOrigin(connection.host, STREAM_RELAY_PORT, false) + path, null);
+  const relay = parseRelayUrl(reference.path) ?? { port: DEFAULT_RELAY_PORT, reference };
+  const origin = buildOrigin(connection.host, relay.port, false);
+  return createResource(origin + buildStreamPath(relay.reference), null);
 }
 
 function buildStreamPath({ numericFields, path }: ServiceReference): string {
