@@ -26,7 +26,7 @@ generate_broadcast_clips() {
     -c:a ac3 -b:a 64k -metadata:s:a language=eng -mpegts_flags system_b "${LOOP_MUX[@]}"
   encode 1080i -f lavfi -i "$pattern:rate=50,interlace" -f lavfi -i "$tone:frequency=500" \
     -f lavfi -i "$tone:frequency=1000" -map 0 -map 1 -map 2 \
-    -aspect 16:9 -c:v libx264 -preset fast -crf 30 -bf 3 -flags +ilme+ildct \
+    -aspect 16:9 -c:v libx264 -preset fast -crf 30 -bf 2 -flags +ilme+ildct \
     -x264-params "keyint=24:open-gop=1:tff=1:$X264_GOP" -c:a:0 mp2 -c:a:1 ac3 -b:a 64k \
     -metadata:s:a:0 language=eng -metadata:s:a:1 language=deu -mpegts_flags system_b \
     "${LOOP_MUX[@]}"
@@ -56,14 +56,14 @@ generate_scene_clips() {
 generate_timecode_clip() {
   local source='color=black:rate=10:duration=300'
   local cells="$source:size=16x2,format=gray,geq='255*mod(floor(N/pow(2,15-X)),2)'"
-  local noise="$source:size=20x2,format=gray,geq='if(between(T,20,70)+between(T,200,230),40+80*random(0),60)'"
+  local noise="$source:size=160x16,format=gray,geq='if(between(T,20,70)+between(T,200,230),40+mod(abs(sin(X*13+Y*79+N*3.7))*43758,80),60)'"
   local picture="$cells,scale=320:48:flags=neighbor[top];$noise,scale=320:32:flags=neighbor[middle];"
   picture+='[top][middle]vstack,format=yuv420p,pad=320:180:0:0:0x102040,setsar=1'
   local tone='sine=sample_rate=48000:duration=300'
   encode timecode -f lavfi -i "$picture" \
     -f lavfi -i "$tone:frequency=500" -f lavfi -i "$tone:frequency=1000" \
     -fix_sub_duration -f sup -i <(repeat_subtitles) \
-    -f mpegts -fix_teletext_pts 0 -i sources/teletext-subtitles.mpegts \
+    -itsoffset 1 -f mpegts -fix_teletext_pts 0 -i sources/teletext-subtitles.mpegts \
     -map 0 -map 1 -map 2 -map 3 -map 4 -c:v libx264 -preset fast -crf 24 -bf 0 \
     -x264-params "keyint=10:$X264_GOP" -c:a mp2 -b:a 32k -c:s:0 dvbsub -c:s:1 copy \
     -metadata:s:a:0 language=eng -metadata:s:a:1 language=deu -metadata:s:s:0 language=deu \

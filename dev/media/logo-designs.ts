@@ -32,7 +32,7 @@ export const LOGO_DESIGNS: Record<string, LogoDesign> = {
   'little-owl': { layout: 'column', words: ['little owl'], typeface: 'bold', color: '#ffc38a', fill: `M2 2l14 9h28l14-9v30a28 27 0 0 1-56 0ZM25 41h10l-5 9Z${drawCircle(18, 29, 10)}${drawCircle(42, 29, 10)}${drawCircle(19, 29, 4)}${drawCircle(41, 29, 4)}` },
   'globe-24-hd': { layout: 'row', words: ['globe', '24 HOURS'], typeface: 'bold', color: '#6cc4ff', stroke: `${drawCircle(30, 30, 26)}M4 30h52M30 4q-22 26 0 52 22-26 0-52` },
   'ledger-business': { layout: 'column', words: ['LEDGER'], typeface: 'spaced', color: '#7be495', stroke: 'M-2 52 18 30l14 12L60 10M42 9h19v19' },
-  'nordlicht-s-d': { layout: 'column', words: ['nordlicht'], typeface: 'light', color: '#7dffd8', stroke: 'M0 54q8-22 2-34M20 52q10-26 2-46M40 54q10-22 3-40M59 52q7-14 3-24' },
+  'nordlicht-sud': { layout: 'column', words: ['nordlicht'], typeface: 'light', color: '#7dffd8', stroke: 'M0 54q8-22 2-34M20 52q10-26 2-46M40 54q10-22 3-40M59 52q7-14 3-24' },
   'skywatch-weather': { layout: 'column', words: ['skywatch'], typeface: 'bold', color: '#a8dcff', fill: 'M12 54a15 15 0 0 1-1-30 20 20 0 0 1 38-2 16 16 0 0 1 0 32Z' },
   'epoch-history-hd': { layout: 'column', words: ['EPOCH'], typeface: 'spaced', color: '#e9c98b', fill: 'M0 18 30 2l30 16v4H0ZM6 26h8v24H6ZM26 26h8v24h-8ZM46 26h8v24h-8ZM0 53h60v6H0Z' },
   'quanta-science': { layout: 'column', words: ['quanta'], typeface: 'light', color: '#79e0ff', fill: drawCircle(30, 30, 6), stroke: 'M7 7C18-4 64 42 53 53S-4 18 7 7ZM53 7C64 18 18 64 7 53S42-4 53 7Z' },

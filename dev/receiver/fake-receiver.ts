@@ -42,7 +42,7 @@ interface ReceiverControls {
   dropStreams(): void;
   getTimers(): FakeTimer[];
   /** Adds a running timer for the channel's current event, which holds a tuner. */
-  startRecording(channelName: string): FakeTimer;
+  startRecording(channelName: string, filePath?: string): FakeTimer;
   readFile(path: string): Buffer;
   writeFile(path: string, content: Uint8Array | FileContent): void;
   deleteFile(path: string): void;
@@ -103,11 +103,12 @@ function createControls(state: ReceiverState): ReceiverControls {
       state.streams.clear();
     },
     getTimers: () => state.timers,
-    startRecording(channelName) {
+    startRecording(channelName, filePath) {
       const channel = getEntry(channelName);
       const startSec = getNowSec(state.options);
       const instantEvent = { id: 0, startSec, durationSec: 3600, title: 'instant record' };
-      const timer = createTimer(channel, getNowAndNext(state, channel)[0]?.event ?? instantEvent);
+      const event = getNowAndNext(state, channel)[0]?.event ?? instantEvent;
+      const timer = { ...createTimer(channel, event), filePath };
       state.timers.push(timer);
       return timer;
     },
@@ -142,7 +143,7 @@ export async function createFakeReceiver(options: FakeReceiverOptions = {}): Pro
   const listeners = createListeners({ host, webUsesHttps, streamUsesHttps }, ports, () => state);
   await listeners.start();
   // The default line-up holds port numbers, so the state follows the binding.
-  const state = createState(overrides, ports);
+  const state = createState(overrides, host, ports);
 
   return {
     ...createControls(state),
@@ -154,7 +155,7 @@ export async function createFakeReceiver(options: FakeReceiverOptions = {}): Pro
     hlsPort: ports.hls,
     webUrl: `${webUsesHttps ? 'https' : 'http'}://${host}:${ports.web}`,
     streamUrl: `${streamUsesHttps ? 'https' : 'http'}://${host}:${ports.stream}`,
-    iptvUrl: getIptvUrl(ports),
+    iptvUrl: getIptvUrl(host, ports),
     getCertificate: () => getTlsIdentity().cert,
     start: listeners.start,
     dropConnections: listeners.dropConnections,

@@ -17,7 +17,7 @@ const NO_PORTS = { web: 0, stream: 0, transcoding: 0, relay: 0, iptv: 0, hls: 0 
 export function createResponseRenderer(
   options: Partial<ReceiverOptions> = {},
 ): (url: string) => RenderedResponse {
-  const state = createState(options, NO_PORTS);
+  const state = createState(options, '127.0.0.1', NO_PORTS);
   return (url) => {
     const request = { server: 'web' as const, method: 'GET', headers: {}, ...parseUrl(url) };
     const { status, headers, body } = routeRequest(state, request);

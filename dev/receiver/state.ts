@@ -37,6 +37,8 @@ export interface FakeTimer {
   description: string;
   beginSec: number;
   endSec: number;
+  /** The recording that a running timer writes. */
+  filePath?: string;
 }
 
 export interface ReceiverState {
@@ -60,19 +62,20 @@ export function getNowSec({ clockOffsetSec }: Pick<ReceiverOptions, 'clockOffset
   return Math.floor(Date.now() / 1000) + clockOffsetSec;
 }
 
-export function getIptvUrl(ports: Record<ServerName, number>): string {
-  return `http://127.0.0.1:${ports.iptv}/live/harbour.ts`;
+export function getIptvUrl(host: string, ports: Record<ServerName, number>): string {
+  return `http://${host}:${ports.iptv}/live/harbour.ts`;
 }
 
 export function createState(
   overrides: Partial<ReceiverOptions>,
+  host: string,
   ports: Record<ServerName, number>,
 ): ReceiverState {
   const settings = { ...DEFAULT_OPTIONS, ...overrides };
   const nowSec = getNowSec(settings);
   const options = {
     ...settings,
-    lineup: overrides.lineup ?? createDefaultLineup(getIptvUrl(ports), ports.relay),
+    lineup: overrides.lineup ?? createDefaultLineup(getIptvUrl(host, ports), ports.relay),
     recordings:
       overrides.recordings ?? createDefaultRecordings(nowSec, settings.servesBrowserMedia),
   };

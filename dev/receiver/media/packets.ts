@@ -32,10 +32,6 @@ export function isUnitStart(packet: Buffer): boolean {
   return (packet.readUInt8(1) & 0x40) !== 0;
 }
 
-export function hasPayload(packet: Buffer): boolean {
-  return (packet.readUInt8(3) & 0x10) !== 0;
-}
-
 function hasAdaptationField(packet: Buffer): boolean {
   return (packet.readUInt8(3) & 0x20) !== 0;
 }

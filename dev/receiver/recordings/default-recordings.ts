@@ -53,7 +53,7 @@ function formatFileName(startSec: number, channelName: string, title: string): s
   return `${stamp.replace('T', ' ')} - ${channelName} - ${title.replace(/:/g, '_')}.ts`;
 }
 
-export function createTimecodeContent(): FileContent {
+function createTimecodeContent(): FileContent {
   let data: ReturnType<typeof readClip> | undefined;
   return {
     getSizeBytes: () => statSync(getClipPath('timecode')).size,

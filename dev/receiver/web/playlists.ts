@@ -22,7 +22,7 @@ function resolveStreamUrl(state: ReceiverState, request: WebRequest, reference: 
   const channel = entry ? resolveGroup(entry) : { reference, name: '' };
   const entryUrl = getEntryUrl(channel.reference);
   if (entryUrl) return entryUrl.replace(`127.0.0.1:${ports.relay}`, `${host}:${ports.relay}`);
-  const path = `${getIdFields(channel.reference).join(':')}:`;
+  const path = reference && `${getIdFields(channel.reference).join(':')}:`;
   if (channel.usesStreamRelay) return `http://${host}:${ports.relay}/${path}`;
   const transcoding = request.parameters.device === 'phone' ? options.transcoding : 'none';
   if (transcoding === 'proxy') return `http://${host}:${ports.transcoding}/${path}`;

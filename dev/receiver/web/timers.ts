@@ -27,6 +27,11 @@ function getTimerState(timer: FakeTimer, nowSec: number): number {
   return nowSec < timer.endSec ? TIMER_STATE.running : TIMER_STATE.ended;
 }
 
+/** Enigma2 reports a timer's file without its extension. */
+function getFileStem({ filePath }: FakeTimer): string | null {
+  return filePath?.replace(/\.ts$/, '') ?? null;
+}
+
 export function listTimers({ timers, options }: ReceiverState): Document {
   const nowSec = getNowSec(options);
   return {
@@ -46,7 +51,7 @@ export function listTimers({ timers, options }: ReceiverState): Document {
         dirname: 'None',
         state: getTimerState(timer, nowSec),
         repeated: 0,
-        filename: null,
+        filename: getFileStem(timer),
       })),
     }),
     toXml: () =>
@@ -67,7 +72,7 @@ export function listTimers({ timers, options }: ReceiverState): Document {
             e2location: null,
             e2state: getTimerState(timer, nowSec),
             e2repeated: 0,
-            e2filename: null,
+            e2filename: getFileStem(timer),
           }),
         ),
       ),
