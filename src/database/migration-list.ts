@@ -1,5 +1,6 @@
 import { preferencesMigration } from './migrations/001-preferences';
 import { receiversMigration } from './migrations/002-receivers';
+import { channelsMigration } from './migrations/003-channels';
 import { positionsMigration } from './migrations/004-positions';
 import { premiumMigration } from './migrations/008-premium';
 
@@ -7,6 +8,7 @@ import { premiumMigration } from './migrations/008-premium';
 export const MIGRATIONS: readonly string[] = [
   preferencesMigration,
   receiversMigration,
+  channelsMigration,
   positionsMigration,
   premiumMigration,
 ];

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { ToastProvider } from '@/components/toast';
+import { NowPlayingProvider } from '@/features/now-playing/now-playing-provider';
+import { PlayerOverlay } from '@/features/player/player-overlay';
 import { usePreference } from '@/features/preferences/use-preference';
 import { PremiumProvider } from '@/features/premium/premium-provider';
 import { ReceiversProvider } from '@/features/receivers/receivers-provider';
@@ -19,9 +21,13 @@ export function AppShell(): ReactNode {
       <ErrorBoundary FallbackComponent={CrashScreen}>
         <ToastProvider>
           <ReceiversProvider>
-            <PremiumProvider>
-              <RootStack />
-            </PremiumProvider>
+            <NowPlayingProvider>
+              <PremiumProvider>
+                <PlayerOverlay>
+                  <RootStack />
+                </PlayerOverlay>
+              </PremiumProvider>
+            </NowPlayingProvider>
           </ReceiversProvider>
         </ToastProvider>
       </ErrorBoundary>

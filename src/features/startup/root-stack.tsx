@@ -19,6 +19,8 @@ export function RootStack(): ReactNode {
       <Stack.Screen name="(tabs)" />
       <Stack.Screen name="receiver-editor" options={{ presentation: 'fullScreenModal' }} />
       <Stack.Screen name="paywall" options={{ presentation: 'modal' }} />
+      <Stack.Screen name="player" options={{ animation: 'none', gestureEnabled: false }} />
+      <Stack.Screen name="play" options={{ animation: 'none' }} />
     </Stack>
   );
 }

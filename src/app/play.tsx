@@ -1,0 +1,1 @@
+export { ChannelLinkScreen as default } from '@/features/player/deep-link/channel-link-screen';

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Icon } from '@/components/icon';
+import { ChannelLogo, ChannelNameLogo } from '@/features/channels/channel-logo';
+import { getItemReceiverId } from '@/features/now-playing/player-item';
+import { useActiveReceiverId } from '@/features/receivers/use-receivers';
+
+import { usePlayerContent } from './player-content';
+
+const PICON_ASPECT_RATIO = 220 / 132;
+
+interface ItemLogoProps {
+  width: number;
+  /** Draws the tinted tile behind the logo. */
+  hasTile?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ItemLogo({ width, hasTile = false, style }: ItemLogoProps): ReactNode {
+  const { item, title } = usePlayerContent();
+  const activeReceiverId = useActiveReceiverId();
+  const frameStyle = [{ width, height: width / PICON_ASPECT_RATIO }, style];
+  const logoProps = { isBare: !hasTile, initialsSize: width / 4, style: frameStyle };
+
+  if (item.kind === 'channel') {
+    return <ChannelLogo receiverId={item.receiverId} channel={item.channel} {...logoProps} />;
+  }
+  if (item.kind === 'file') {
+    const isAudio = item.file.mimeType?.startsWith('audio/');
+    return (
+      <View style={[styles.fileIcon, frameStyle]}>
+        <Icon name={isAudio ? 'musical-notes' : 'film'} size={width * 0.4} />
+      </View>
+    );
+  }
+  return (
+    <ChannelNameLogo
+      receiverId={getItemReceiverId(item) ?? activeReceiverId}
+      name={item.recording.channelName ?? title}
+      {...logoProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fileIcon: { alignItems: 'center', justifyContent: 'center' },
+});

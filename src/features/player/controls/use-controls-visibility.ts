@@ -1,0 +1,41 @@
+import { useEffect, useState } from 'react';
+
+import { usePlaybackState } from '@/features/now-playing/use-now-playing';
+
+import { useIsScreenReaderEnabled } from '../device/use-is-screen-reader-enabled';
+import { usePlayerSheet } from '../sheets/player-sheet-context';
+import { isActiveStatus } from '../status/playback-status';
+
+const HIDE_DELAY_MS = 4000;
+
+export interface ControlsVisibility {
+  isVisible: boolean;
+  toggleControls(): void;
+  /** Restarts the delay after which the controls hide. */
+  extendVisibility(): void;
+  setIsScrubbing(isScrubbing: boolean): void;
+}
+
+export function useControlsVisibility(): ControlsVisibility {
+  // A new object for each interaction restarts the timer.
+  const [request, setRequest] = useState({ isShown: true });
+  const [isScrubbing, setIsScrubbing] = useState(false);
+  const isActive = usePlaybackState(({ status }) => isActiveStatus(status));
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const { sheet } = usePlayerSheet();
+  const isPinned = !isActive || isScrubbing || isScreenReaderEnabled || sheet !== null;
+  if (isPinned && !request.isShown) setRequest({ isShown: true });
+
+  useEffect(() => {
+    if (isPinned || !request.isShown) return;
+    const timer = setTimeout(() => setRequest({ isShown: false }), HIDE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isPinned, request]);
+
+  return {
+    isVisible: request.isShown,
+    toggleControls: () => setRequest(({ isShown }) => ({ isShown: !isShown })),
+    extendVisibility: () => setRequest({ isShown: true }),
+    setIsScrubbing,
+  };
+}

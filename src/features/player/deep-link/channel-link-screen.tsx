@@ -1,0 +1,51 @@
+import { useQuery } from '@tanstack/react-query';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+
+import { Screen } from '@/components/screen';
+import { StackHeader } from '@/components/stack-header';
+import { useDatabase } from '@/database/database-context';
+import { useNowPlayingRuntime } from '@/features/now-playing/now-playing-context';
+import { useReceivers } from '@/features/receivers/use-receivers';
+import { translate } from '@/locales/translate';
+
+import { LinkProblemPanel } from './link-problem-panel';
+import { channelLinkSchema, resolveChannelLink } from './resolve-channel-link';
+
+/** `play?ref=&receiver=`: hands over to the Player, or explains why it cannot. */
+export function ChannelLinkScreen(): ReactNode {
+  const link = channelLinkSchema.parse(useLocalSearchParams());
+  const { store } = useNowPlayingRuntime();
+  const database = useDatabase();
+  const receivers = useReceivers();
+  const isFocused = useIsFocused();
+  const { data: resolution, isError } = useQuery({
+    queryKey: [
+      'channelLink',
+      link,
+      receivers.map(({ id, name, isActive }) => [id, name, isActive]),
+    ],
+    queryFn: () => resolveChannelLink(database, receivers, link),
+    gcTime: 0,
+  });
+  const item = resolution && 'item' in resolution ? resolution.item : null;
+  const problem = resolution && 'problem' in resolution ? resolution.problem : null;
+
+  useEffect(() => {
+    if (!item || !isFocused) return;
+    store.play(item);
+    store.expand();
+    router.replace('/player');
+  }, [item, isFocused, store]);
+
+  return (
+    <Screen edges={['top', 'bottom', 'left', 'right']}>
+      {(problem ?? isError) && (
+        <>
+          <StackHeader title={translate('player.deepLink.title')} />
+          <LinkProblemPanel problem={problem ?? 'invalid'} receiverName={link.receiver} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/app-text';
+import { Icon, type IconName } from '@/components/icon';
+import { translate } from '@/locales/translate';
+import { fixedColors } from '@/theme/colors';
+import { radii, spacing } from '@/theme/metrics';
+
+import type { LevelReading } from './use-level-gesture';
+
+const TRACK_HEIGHT = 120;
+
+function getIconName({ kind, percent }: LevelReading): IconName {
+  if (kind === 'brightness') return 'sunny';
+  return percent === 0 ? 'volume-mute' : 'volume-high';
+}
+
+export function LevelMeter({
+  reading,
+  level,
+}: {
+  reading: LevelReading;
+  level: SharedValue<number>;
+}): ReactNode {
+  const insets = useSafeAreaInsets();
+  const fillStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - level.get()) * TRACK_HEIGHT }],
+  }));
+  const side =
+    reading.kind === 'brightness'
+      ? { left: insets.left + spacing.lg }
+      : { right: insets.right + spacing.lg };
+
+  return (
+    <View style={[styles.column, side]}>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={translate(`player.levels.${reading.kind}`)}
+        aria-valuenow={reading.percent}
+        style={styles.pill}
+      >
+        <Icon name={getIconName(reading)} size={20} />
+        <View style={styles.track}>
+          <Animated.View style={[styles.fill, fillStyle]} />
+        </View>
+        <AppText variant="captionText" weight="700">
+          {translate('player.levels.percent', { percent: reading.percent })}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  pill: {
+    minWidth: 48,
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.round,
+    backgroundColor: fixedColors.scrim,
+  },
+  track: {
+    width: 6,
+    height: TRACK_HEIGHT,
+    overflow: 'hidden',
+    borderRadius: radii.round,
+    backgroundColor: fixedColors.translucentTrack,
+  },
+  fill: { flex: 1, borderRadius: radii.round, backgroundColor: fixedColors.white },
+});

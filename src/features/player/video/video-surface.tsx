@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+
+import { usePlaybackState } from '@/features/now-playing/use-now-playing';
+import { translate } from '@/locales/translate';
+
+import { TRANSPORT_SIZES, TransportControls } from '../controls/transport-controls';
+import type { ControlsVisibility } from '../controls/use-controls-visibility';
+import { SwipeArea } from '../gestures/swipe-area';
+import { useLevelActions } from '../gestures/use-level-actions';
+import { AspectLabel } from '../status/aspect-label';
+import { FailurePanel } from '../status/failure-panel';
+import { VideoStatus } from '../status/video-status';
+
+const FADE_DURATION_MS = 150;
+const LOGO_WIDTHS = { compact: 96, regular: 150 };
+// Keeps the failure text clear of the buttons in the top corners.
+const FAILURE_SIDE_INSET = 48;
+
+interface VideoSurfaceProps {
+  variant: 'compact' | 'regular';
+  visibility: ControlsVisibility;
+  /** The layout's own controls, which show and hide with the transport. */
+  controls: ReactNode;
+  /** Drawn on top, also while the controls are hidden. */
+  overlay: ReactNode;
+  style: StyleProp<ViewStyle>;
+}
+
+/** Everything that lies on the video: swipes, the tap that toggles the controls, and the status. */
+export function VideoSurface({
+  variant,
+  visibility,
+  controls,
+  overlay,
+  style,
+}: VideoSurfaceProps): ReactNode {
+  const failure = usePlaybackState((state) => state.failure);
+  const levelActions = useLevelActions();
+  const { isVisible } = visibility;
+
+  return (
+    <SwipeArea style={style}>
+      <VideoStatus
+        buttonSize={TRANSPORT_SIZES[variant].playSize}
+        logoWidth={LOGO_WIDTHS[variant]}
+        showsSpinner={!isVisible}
+      />
+      <Pressable
+        role="button"
+        aria-label={translate(
+          isVisible ? 'player.controls.hideControls' : 'player.controls.showControls',
+        )}
+        onPress={visibility.toggleControls}
+        style={StyleSheet.absoluteFill}
+        {...levelActions}
+      />
+      {failure && (
+        <View style={styles.failure}>
+          <FailurePanel failure={failure} />
+        </View>
+      )}
+      {isVisible && (
+        <Animated.View
+          entering={FadeIn.duration(FADE_DURATION_MS)}
+          exiting={FadeOut.duration(FADE_DURATION_MS)}
+          onTouchStart={visibility.extendVisibility}
+          style={styles.layer}
+        >
+          {controls}
+          {!failure && (
+            <View style={[styles.layer, styles.centred]}>
+              <TransportControls variant={variant} />
+            </View>
+          )}
+        </Animated.View>
+      )}
+      {overlay}
+      <AspectLabel />
+    </SwipeArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  centred: { justifyContent: 'center' },
+  failure: { ...StyleSheet.absoluteFill, paddingHorizontal: FAILURE_SIDE_INSET },
+});
