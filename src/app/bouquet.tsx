@@ -1,0 +1,1 @@
+export { SubBouquetScreen as default } from '@/features/channels/sub-bouquet-screen';

@@ -1,0 +1,119 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+
+import { CardList } from '@/components/card-list';
+import { ConfirmSheet } from '@/components/confirm-sheet';
+import { GroupHeader } from '@/components/group-header';
+import type { Bouquet, Channel } from '@/enigma2/types';
+import { usePlayingServiceRef } from '@/features/now-playing/use-now-playing';
+import { ReceiverListBanner } from '@/features/receivers/receiver-list-banner';
+import type { ReadyResult } from '@/features/receivers/use-cached-receiver-query';
+import { translate } from '@/locales/translate';
+
+import { createSubBouquet, getRemoteNumber, type BouquetChannel } from './bouquet-channel';
+import { ChannelCard } from './channel-card';
+import { buildChannelRows, type ChannelRow } from './channel-rows';
+import { listNowNextEvents } from './event-timing';
+import { SubBouquetCard } from './sub-bouquet-card';
+import { useNowNext } from './use-now-next';
+import { useUntunableServiceKeys } from './use-tuner-availability';
+
+export interface ChannelListProps {
+  receiverId: string;
+  bouquet: Bouquet;
+  onChannelPress: (entry: BouquetChannel) => void;
+  /** Without it, sub-bouquets are left out. */
+  onSubBouquetPress?: (subBouquet: Bouquet) => void;
+  header?: ReactNode;
+  bottomPadding?: number;
+  startsAtPlayingChannel?: boolean;
+}
+
+function isMarkerRow({ channel }: ChannelRow): boolean {
+  return channel.kind === 'marker';
+}
+
+function getRowKey({ channel }: ChannelRow): string {
+  return String(channel.position);
+}
+
+function getRowType({ channel }: ChannelRow): string {
+  return channel.kind === 'marker' || channel.kind === 'bouquet' ? channel.kind : 'channel';
+}
+
+/** Requests the EPG and the tuner state only now, so that the receiver answers channels first. */
+export function LoadedChannelList({
+  receiverId,
+  bouquet,
+  result,
+  onChannelPress,
+  onSubBouquetPress,
+  header,
+  bottomPadding,
+  startsAtPlayingChannel = false,
+}: ChannelListProps & { result: ReadyResult<Channel[]> }): ReactElement {
+  const { listing, nowMs } = useNowNext(receiverId, bouquet.reference);
+  const untunable = useUntunableServiceKeys(receiverId, bouquet.reference);
+  const playingServiceRef = usePlayingServiceRef(receiverId);
+  const [unsupportedChannel, setUnsupportedChannel] = useState<Channel | null>(null);
+
+  const untunableServiceKeys = new Set(untunable.status === 'ready' ? untunable.data : []);
+  const rows = buildChannelRows(result.data, listing, onSubBouquetPress !== undefined);
+  const [initialIndex] = useState(() =>
+    rows.findIndex(({ channel }) => channel.serviceRef === playingServiceRef),
+  );
+
+  function handlePress(channel: Channel): void {
+    if (channel.kind === 'bouquet') onSubBouquetPress?.(createSubBouquet({ channel, bouquet }));
+    else if (channel.kind === 'unsupported') setUnsupportedChannel(channel);
+    else onChannelPress({ channel, bouquet });
+  }
+
+  function renderRow({ channel, nowNext }: ChannelRow): ReactElement {
+    if (channel.kind === 'marker') return <GroupHeader title={channel.name} />;
+    if (channel.kind === 'bouquet') {
+      return <SubBouquetCard name={channel.name} onPress={() => handlePress(channel)} />;
+    }
+    return (
+      <ChannelCard
+        receiverId={receiverId}
+        channel={channel}
+        channelNumber={getRemoteNumber(channel, bouquet)}
+        events={listNowNextEvents(nowNext)}
+        nowMs={nowMs}
+        isTunerBusy={untunableServiceKeys.has(channel.serviceKey)}
+        isOffline={result.isOffline}
+        onPress={() => handlePress(channel)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <CardList
+        testID="channel-list"
+        data={rows}
+        renderItem={({ item }) => renderRow(item)}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        isFullWidth={isMarkerRow}
+        initialScrollIndex={startsAtPlayingChannel && initialIndex > 0 ? initialIndex : undefined}
+        ListHeaderComponent={
+          <>
+            <ReceiverListBanner result={result} />
+            {header}
+          </>
+        }
+        isRefreshing={result.isRefreshing}
+        onRefresh={result.refresh}
+        bottomPadding={bottomPadding}
+      />
+      <ConfirmSheet
+        isVisible={unsupportedChannel !== null}
+        onClose={() => setUnsupportedChannel(null)}
+        title={unsupportedChannel?.name ?? ''}
+        message={translate('channels.unsupportedMessage')}
+        confirmLabel={translate('common.ok')}
+      />
+    </>
+  );
+}

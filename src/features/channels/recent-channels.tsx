@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { GroupHeader } from '@/components/group-header';
+import { MEDIA_CARD_TILE_WIDTH } from '@/components/media-card';
+import { Touchable } from '@/components/touchable';
+import type { BouquetKind } from '@/enigma2/types';
+import { useIsReceiverOffline } from '@/features/receivers/use-receivers';
+import { translate } from '@/locales/translate';
+import { radii, spacing } from '@/theme/metrics';
+
+import type { BouquetChannel } from './bouquet-channel';
+import { ChannelLogo } from './channel-logo';
+import { useRecentlyWatched } from './use-recently-watched';
+
+interface RecentChannelsProps {
+  receiverId: string;
+  kind: BouquetKind;
+  onChannelPress: (entry: BouquetChannel) => void;
+}
+
+export function RecentChannels({
+  receiverId,
+  kind,
+  onChannelPress,
+}: RecentChannelsProps): ReactElement | null {
+  const entries = useRecentlyWatched(receiverId, kind);
+  const isOffline = useIsReceiverOffline(receiverId);
+  if (entries.length === 0) return null;
+
+  return (
+    <View style={styles.section}>
+      <GroupHeader title={translate(`channels.recentlyWatched.${kind}`)} style={styles.header} />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.tiles}
+      >
+        {entries.map((entry) => (
+          <Touchable
+            key={entry.channel.serviceKey}
+            aria-label={translate('channels.playAgain', { name: entry.channel.name })}
+            onPress={() => onChannelPress(entry)}
+            style={styles.tile}
+          >
+            <ChannelLogo
+              receiverId={receiverId}
+              channel={entry.channel}
+              isDimmed={isOffline}
+              style={styles.logo}
+            />
+            <AppText variant="captionText" color="textSecondary" align="center" numberOfLines={1}>
+              {entry.channel.name}
+            </AppText>
+          </Touchable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { paddingBottom: spacing.md },
+  header: { paddingTop: 0 },
+  strip: { marginHorizontal: -spacing.md },
+  tiles: { gap: spacing.sm, paddingHorizontal: spacing.md },
+  tile: { width: MEDIA_CARD_TILE_WIDTH, gap: spacing.xs },
+  logo: { height: 58, borderRadius: radii.card },
+});
