@@ -1,8 +1,9 @@
 const { AndroidConfig, withEntitlementsPlist } = require('expo/config-plugins');
 
-// Declared by firebase-messaging and ShortcutBadger, which expo-notifications depends on.
-const PUSH_AND_BADGE_PERMISSIONS = [
+// Declared by firebase-messaging, installreferrer and ShortcutBadger, which expo-notifications brings.
+const UNUSED_PERMISSIONS = [
   'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
   'android.permission.READ_APP_BADGE',
   'com.anddoes.launcher.permission.UPDATE_COUNT',
   'com.htc.launcher.permission.READ_SETTINGS',
@@ -25,7 +26,7 @@ const PUSH_AND_BADGE_PERMISSIONS = [
 module.exports = function withLocalNotificationsOnly(config) {
   const androidConfig = AndroidConfig.Permissions.withBlockedPermissions(
     config,
-    PUSH_AND_BADGE_PERMISSIONS,
+    UNUSED_PERMISSIONS,
   );
   return withEntitlementsPlist(androidConfig, (modConfig) => {
     delete modConfig.modResults['aps-environment'];

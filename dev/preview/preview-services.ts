@@ -1,3 +1,5 @@
+import { AccessibilityInfo } from 'react-native';
+
 import { deleteSqliteDatabase, openSqliteDatabase } from '@/platform/sqlite-database';
 import type { SecretStorage } from '@/services/secret-storage';
 import type { Services } from '@/services/services';
@@ -35,6 +37,8 @@ export function createPreviewServices(): Services {
   // A browser test announces its own receiver.
   if (!navigator.webdriver) announcePreviewReceiver(fakes.discovery);
   Object.assign(globalThis, { previewFakes: fakes });
+  // react-native-web always answers true, which would keep the Player's controls visible.
+  AccessibilityInfo.isScreenReaderEnabled = async () => false;
   window.addEventListener('online', () => fakes.network.setNetworkType('wifi'));
   window.addEventListener('offline', () => fakes.network.setNetworkType('none'));
 
