@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { getServiceKey } from '../service-reference';
 import type { EpgEvent, EpgListing, NowNext, NowNextListing } from '../types';
 import { readRows, type ReceiverDocument } from './document';
-import { numberField, textField } from './fields';
+import { numberField, textField, unixTimeSchema } from './fields';
 import { cleanLine, cleanText, unescapeHtml } from './text';
 
 const EVENT_LIST = {
@@ -24,7 +24,7 @@ const EVENT_LIST = {
   rowSchema: z.object({
     id: numberField,
     // A service without EPG data gets a placeholder row whose start is 0, null or `None`.
-    begin_timestamp: z.coerce.number().positive(),
+    begin_timestamp: unixTimeSchema,
     duration_sec: numberField,
     now_timestamp: numberField,
     title: textField,

@@ -8,7 +8,7 @@ import {
 } from '../recording-paths';
 import type { Recording, RecordingDirectory, RecordingListing } from '../types';
 import { getJsonArray, getXml, readRows, type ReceiverDocument } from './document';
-import { numberField, textField, toPositiveOrNull, toTextOrNull } from './fields';
+import { numberField, textField, toPositiveOrNull, toTextOrNull, unixTimeSchema } from './fields';
 import { cleanLine, cleanText } from './text';
 import { readTexts } from './xml';
 
@@ -37,7 +37,7 @@ const MOVIE_LIST = {
     servicename: textField,
     description: textField,
     descriptionExtended: textField,
-    recordingtime: numberField,
+    recordingtime: unixTimeSchema.catch(0),
     length: textField,
     filesize: numberField,
     lastseen: numberField,

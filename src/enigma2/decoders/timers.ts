@@ -3,7 +3,14 @@ import { z } from 'zod';
 import { getServiceKey } from '../service-reference';
 import type { Timer } from '../types';
 import { readRows, type ReceiverDocument } from './document';
-import { booleanField, numberField, textField, toPositiveOrNull, toTextOrNull } from './fields';
+import {
+  booleanField,
+  numberField,
+  textField,
+  toPositiveOrNull,
+  toTextOrNull,
+  unixTimeSchema,
+} from './fields';
 import { cleanLine } from './text';
 
 // Indexed by Enigma2's state: waiting, prepared, running, ended, failed.
@@ -30,8 +37,8 @@ const TIMER_LIST = {
     servicename: textField,
     name: textField,
     eit: numberField,
-    begin: z.coerce.number().positive(),
-    end: z.coerce.number().positive(),
+    begin: unixTimeSchema,
+    end: unixTimeSchema,
     state: numberField,
     disabled: booleanField,
     justplay: booleanField,

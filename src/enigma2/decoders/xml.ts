@@ -3,8 +3,6 @@ import { parse } from 'txml/txml';
 /** Maps an XML element name to the JSON field that has the same value. */
 export type FieldNames = Record<string, string>;
 
-const PARSE_OPTIONS = { decodeEntities: true, selfClosingTags: [] };
-
 /**
  * The source of each `tagName` element. Elements are cut out before they are parsed, so that a
  * malformed one cannot affect the others.
@@ -37,8 +35,11 @@ export function readTexts(xml: string, tagName: string): string[] {
 }
 
 function parseContent(content: string): ReturnType<typeof parse> {
+  // txml treats these as HTML raw text and loops forever when their close tag is missing.
+  if (content.includes('<script') || content.includes('<style')) return [];
   try {
-    return parse(content, PARSE_OPTIONS);
+    // Entity decoding scans every text node, and few rows need it.
+    return parse(content, { decodeEntities: content.includes('&'), selfClosingTags: [] });
   } catch {
     // txml throws on a mismatched close tag.
     return [];
