@@ -4,7 +4,5 @@ require('react-native-gesture-handler/jestSetup');
 // FlashList's setup mocks the layout measurements, which is needed, and FlashList, which is not.
 jest.dontMock('@shopify/flash-list');
 
-Object.assign(globalThis, globalThis.nodeNetworkGlobals);
-
 // Otherwise `waitFor` fast-forwards a skippable clock while it waits for a real socket.
 process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';
