@@ -1,3 +1,4 @@
+import { sendRequest } from '@/enigma2/http/send-request';
 import { inspectStream } from '@/enigma2/inspect-stream';
 
 import type { PlaybackFailure } from './playback-state';
@@ -25,12 +26,9 @@ export async function diagnoseFailure(
 /** Returns `null` when the size is unknown for any reason. */
 export async function readFileSize(url: string, signal: AbortSignal): Promise<number | null> {
   const { uri, headers } = moveCredentialsToHeader(url);
-  const response = await fetch(uri, {
-    method: 'HEAD',
-    headers,
-    signal,
-    credentials: 'omit',
-    redirect: 'manual',
-  }).catch(() => null);
-  return (response?.ok && Number(response.headers.get('Content-Length'))) || null;
+  return sendRequest(
+    { url: uri, headers, method: 'HEAD' },
+    async (response) => (response.ok && Number(response.headers.get('Content-Length'))) || null,
+    { signal },
+  ).catch(() => null);
 }

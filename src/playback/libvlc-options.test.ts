@@ -1,9 +1,14 @@
 import { buildLibVlcOptions } from './libvlc-options';
 
 it.each([
-  ['live', { serviceId: 20 }, {}, ['--network-caching=250', '--demux=ts', '--program=20']],
-  ['live', { isRemote: true }, {}, ['--network-caching=1500']],
-  ['live', { isRemote: true }, { hasStalled: true }, ['--network-caching=3000']],
+  [
+    'live',
+    { serviceId: 20 },
+    {},
+    ['--network-caching=250', '--stats', '--demux=ts', '--program=20'],
+  ],
+  ['live', { isRemote: true }, {}, ['--network-caching=1500', '--stats']],
+  ['live', { isRemote: true }, { hasStalled: true }, ['--network-caching=3000', '--stats']],
   ['movie', {}, {}, ['--network-caching=1000', '--demux=avformat']],
   ['local', {}, { audioLanguage: 'de' }, ['--file-caching=300', '--audio-language=de,any']],
   ['local', {}, { audioLanguage: '--sout=x' }, ['--file-caching=300']],

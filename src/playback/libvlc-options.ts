@@ -23,7 +23,8 @@ function buildInputOptions(
       const cachingMs = (hasStalled ? LIVE_CACHING_AFTER_STALL_MS : LIVE_CACHING_MS)[network];
       // The PAT lists every programme of the transponder, but only one of them has data.
       const programOptions = serviceId ? ['--demux=ts', `--program=${serviceId}`] : [];
-      return [`--network-caching=${cachingMs}`, ...programOptions];
+      // The engine reads from the statistics whether anything was decoded.
+      return [`--network-caching=${cachingMs}`, '--stats', ...programOptions];
     }
     case 'movie':
       // Over HTTP, the default TS demuxer reports length 0 and ignores seeks by time.

@@ -25,7 +25,10 @@ export interface EngineTrack {
 }
 
 export type EngineEventPayload =
-  /** Emitted at least once a second while the media advances. `durationMs` is 0 when unknown. */
+  /**
+   * Emitted at least once a second while the media advances, but not before something was decoded:
+   * libVLC's own time also advances in a scrambled stream. `durationMs` is 0 when unknown.
+   */
   | { type: 'time'; positionMs: number; durationMs: number }
   /** The complete lists, without libVLC's "Disable" entry. */
   | { type: 'tracks'; audioTracks: EngineTrack[]; subtitleTracks: EngineTrack[] }

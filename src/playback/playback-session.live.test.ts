@@ -247,7 +247,7 @@ describe('a stall', () => {
     session.load(SPORT);
     await settleEffects();
 
-    expect(engine.requests[1].libVlcOptions).toEqual(['--network-caching=1500']);
+    expect(engine.requests[1].libVlcOptions).toEqual(['--network-caching=1500', '--stats']);
   });
 
   it('is forgotten when playback stops', async () => {
@@ -258,7 +258,7 @@ describe('a stall', () => {
     session.load(SPORT);
     await settleEffects();
 
-    expect(engine.requests[1].libVlcOptions).toEqual(['--network-caching=250']);
+    expect(engine.requests[1].libVlcOptions).toEqual(['--network-caching=250', '--stats']);
   });
 });
 

@@ -49,7 +49,7 @@ it('resolves the address again', async () => {
 
   expect(engine.requests[1]).toMatchObject({
     url: 'http://127.0.0.1/away',
-    libVlcOptions: ['--network-caching=1500'],
+    libVlcOptions: ['--network-caching=1500', '--stats'],
   });
 });
 
