@@ -1,7 +1,7 @@
 import { ReceiverError } from '../receiver-error';
 
 /** A bouquet of 10,000 channels is about 2 MB, and its now and next events 10 to 30 MB. */
-export const MAX_RESPONSE_BYTES = 64 * 1024 * 1024;
+const MAX_RESPONSE_BYTES = 64 * 1024 * 1024;
 
 export async function readText(response: Response): Promise<string> {
   assertWithinLimit(Number(response.headers.get('Content-Length')));
