@@ -1,0 +1,47 @@
+import { render, screen } from '@testing-library/react-native';
+import { useColorScheme } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+
+import { DarkTheme, ThemeProvider } from './theme-provider';
+
+const DARK_THEME_TEXT = { color: '#FFFFFF' };
+const LIGHT_THEME_TEXT = { color: '#1A1714' };
+
+function ThemedSample({ appearance }) {
+  return (
+    <ThemeProvider appearance={appearance}>
+      <AppText>On the screen</AppText>
+      <DarkTheme>
+        <AppText>On a tint</AppText>
+      </DarkTheme>
+    </ThemeProvider>
+  );
+}
+
+it.each([
+  ['dark', 'light', DARK_THEME_TEXT],
+  ['light', 'dark', LIGHT_THEME_TEXT],
+  ['system', 'dark', DARK_THEME_TEXT],
+  ['system', 'light', LIGHT_THEME_TEXT],
+])('resolves the appearance %s on a %s system', (appearance, systemScheme, expectedStyle) => {
+  jest.mocked(useColorScheme).mockReturnValue(systemScheme);
+
+  render(<ThemedSample appearance={appearance} />);
+
+  expect(screen.getByText('On the screen')).toHaveStyle(expectedStyle);
+});
+
+it('restyles mounted components when the appearance changes', () => {
+  render(<ThemedSample appearance="dark" />);
+
+  screen.rerender(<ThemedSample appearance="light" />);
+
+  expect(screen.getByText('On the screen')).toHaveStyle(LIGHT_THEME_TEXT);
+});
+
+it('keeps the dark tokens inside DarkTheme', () => {
+  render(<ThemedSample appearance="light" />);
+
+  expect(screen.getByText('On a tint')).toHaveStyle(DARK_THEME_TEXT);
+});

@@ -1,0 +1,54 @@
+import { addReceiver } from '../../e2e/support/add-receiver';
+import { clickSettingRow, openSettings, setBillingMode } from '../../e2e/support/settings-steps';
+import type { Scene } from '../scene';
+
+const settingsScene: Scene = {
+  name: 'settings',
+  receiver: { transcoding: 'in-process' },
+  async run(app, capture) {
+    await openSettings(app);
+    await capture('no-receiver');
+    await app.getControl('tab', 'components.tabs.tv').click();
+    await addReceiver(app);
+    await openSettings(app);
+    await capture('top');
+
+    await clickSettingRow(app, 'settings.playback.subtitleLanguage');
+    await capture('language-sheet');
+    await app.getControl('radio', 'languages.en').click();
+    await clickSettingRow(app, 'settings.quality.away');
+    await capture('quality-sheet');
+    await app.getControl('radio', 'player.quality.low').click();
+
+    await clickSettingRow(app, 'settings.premium.restore');
+    await app.page.getByText(app.translate('premium.outcomes.notFound')).waitFor();
+    await app.page.getByText(/^Sidetuner \d/).scrollIntoViewIfNeeded();
+    await capture('bottom');
+
+    await clickSettingRow(app, 'settings.licences.title');
+    await capture('licences');
+    await app.page.getByRole('button', { name: /^libVLC/ }).click();
+    await capture('licence-text');
+  },
+};
+
+const diagnosticsScene: Scene = {
+  name: 'diagnostics',
+  async run(app, capture) {
+    await openSettings(app);
+    await clickSettingRow(app, 'settings.log.title');
+    await capture('empty');
+    await app.getControl('button', 'common.back').click();
+
+    await setBillingMode(app, 'fail');
+    await clickSettingRow(app, 'settings.premium.restore');
+    await app.page.getByText(app.translate('premium.outcomes.restoreFailed')).waitFor();
+    await clickSettingRow(app, 'settings.log.title');
+    await capture('entries');
+    // Desktop Chromium has no share sheet, so Share shows its failure toast.
+    await app.getControl('button', 'settings.log.share').click();
+    await capture('share-failed');
+  },
+};
+
+export const scenes = [settingsScene, diagnosticsScene];
