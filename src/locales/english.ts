@@ -3,13 +3,16 @@ import { common } from './en/common';
 import { settings } from './en/settings';
 import { premium } from './en/premium';
 import { components } from './en/components';
+import { downloads } from './en/downloads';
 import { format } from './en/format';
+import { guide } from './en/guide';
 import { languages } from './en/languages';
 import { player } from './en/player';
 import { receiverErrors } from './en/receiver-errors';
 import { receivers } from './en/receivers';
 import { receiverEditor } from './en/receiver-editor';
 import { startup } from './en/startup';
+import { timers } from './en/timers';
 
 export const english = {
   channels,
@@ -17,11 +20,14 @@ export const english = {
   settings,
   premium,
   components,
+  downloads,
   format,
+  guide,
   languages,
   player,
   receiverErrors,
   receivers,
   receiverEditor,
   startup,
+  timers,
 };

@@ -3,13 +3,16 @@ import { common } from './de/common';
 import { settings } from './de/settings';
 import { premium } from './de/premium';
 import { components } from './de/components';
+import { downloads } from './de/downloads';
 import { format } from './de/format';
+import { guide } from './de/guide';
 import { languages } from './de/languages';
 import { player } from './de/player';
 import { receiverErrors } from './de/receiver-errors';
 import { receivers } from './de/receivers';
 import { receiverEditor } from './de/receiver-editor';
 import { startup } from './de/startup';
+import { timers } from './de/timers';
 import type { english } from './english';
 
 export const german: typeof english = {
@@ -18,11 +21,14 @@ export const german: typeof english = {
   settings,
   premium,
   components,
+  downloads,
   format,
+  guide,
   languages,
   player,
   receiverErrors,
   receivers,
   receiverEditor,
   startup,
+  timers,
 };

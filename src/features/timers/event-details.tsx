@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '@/components/action-button';
+import { AppText } from '@/components/app-text';
+import { isPlayableKind } from '@/enigma2/channel-kind';
+import type { Channel, EpgEvent } from '@/enigma2/types';
+import { ChannelLogo } from '@/features/channels/channel-logo';
+import { translate } from '@/locales/translate';
+import { radii, spacing } from '@/theme/metrics';
+
+import { EventDescription } from './event-description';
+import { EventSummary } from './event-summary';
+import { findEventTimer, isRecordableChannel } from './event-timer';
+import { RecordControl } from './record-control';
+import { useActiveTimers } from './use-active-timers';
+
+export interface EventDetailsProps {
+  receiverId: string;
+  channel: Channel;
+  /** Null for a time without EPG data. */
+  event: EpgEvent | null;
+  /** The time on the receiver's clock. */
+  nowMs: number;
+  /** Without it there is no Watch button. */
+  onWatch?: () => void;
+}
+
+export function EventDetails({
+  receiverId,
+  channel,
+  event,
+  nowMs,
+  onWatch,
+}: EventDetailsProps): ReactElement {
+  const timers = useActiveTimers(receiverId);
+  const timer = event ? findEventTimer(timers, event) : undefined;
+  const isRecordable = isRecordableChannel(channel);
+  const isUnfinished = event !== null && nowMs < event.endMs;
+  const isRecordPrimary = isRecordable && event !== null && nowMs < event.startMs;
+
+  return (
+    <View style={styles.details}>
+      <View style={styles.header}>
+        <ChannelLogo receiverId={receiverId} channel={channel} style={styles.logo} />
+        <View style={styles.titles}>
+          <AppText variant="detailText" color="textSecondary" weight="600" numberOfLines={2}>
+            {channel.name}
+          </AppText>
+          <AppText role="heading" variant="headingMedium">
+            {event?.title || translate('timers.noInformation')}
+          </AppText>
+        </View>
+      </View>
+      {event && <EventSummary event={event} timer={timer} nowMs={nowMs} />}
+      <View style={styles.actions}>
+        {onWatch && isPlayableKind(channel.kind) && (
+          <ActionButton
+            variant={isRecordPrimary ? 'outlined' : 'filled'}
+            icon="play"
+            label={translate(channel.isRadio ? 'timers.watch.radio' : 'timers.watch.tv')}
+            onPress={onWatch}
+          />
+        )}
+        {event && (timer || (isUnfinished && isRecordable)) && (
+          <RecordControl
+            key={`${event.serviceKey}:${event.startMs}`}
+            receiverId={receiverId}
+            event={event}
+            timer={timer}
+            nowMs={nowMs}
+            isPrimary={isRecordPrimary}
+          />
+        )}
+        {isUnfinished && !isRecordable && !timer && (
+          <AppText variant="detailText" color="textTertiary" align="center">
+            {translate('timers.notRecordable')}
+          </AppText>
+        )}
+      </View>
+      {event && <EventDescription event={event} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  logo: { width: 72, height: 56, borderRadius: radii.cell },
+  titles: { flex: 1, gap: 2 },
+  actions: { gap: spacing.sm },
+});

@@ -1,0 +1,13 @@
+import type { guide as english } from '../en/guide';
+
+export const guide: typeof english = {
+  title: 'Programm',
+  now: 'Jetzt',
+  onNow: 'läuft gerade',
+  time: 'Angezeigte Zeit',
+  changeBouquet: '%{name}, Bouquet wechseln',
+  notLoaded: 'Nicht geladen',
+  empty: 'Keine Programmdaten',
+  emptyHint:
+    'Der Receiver sammelt das Programm beim Empfang. Spiele einen dieser Sender eine Minute lang ab und aktualisiere dann.',
+};

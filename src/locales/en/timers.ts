@@ -1,0 +1,15 @@
+export const timers = {
+  watch: { tv: 'Watch channel', radio: 'Listen to station' },
+  record: 'Record',
+  cancel: { waiting: 'Cancel recording', running: 'Stop recording' },
+  state: { waiting: 'Will be recorded', running: 'Recording now' },
+  stopTitle: 'Stop recording “%{title}”?',
+  stopMessage: 'What has been recorded so far stays on the receiver.',
+  stopConfirm: 'Stop now',
+  recordFailed: 'Recording not set',
+  cancelFailed: 'Recording not cancelled',
+  notRecordable: 'The receiver cannot record this channel.',
+  ended: 'Ended',
+  noInformation: 'No information',
+  noDescription: 'The broadcaster sent no description.',
+};
