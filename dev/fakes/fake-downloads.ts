@@ -119,6 +119,8 @@ export function createFakeDownloads(platform: FakePlatform, directory: string): 
       getFileSizeBytes: async (fileName) => getSizeBytes(getFilePath(fileName)),
       getFreeSpaceBytes: async () => capacityBytes - getUsedBytes(),
       listFileNames: async () => [...fs.readdirSync(downloadsDirectory)],
+      readTextFile: async (fileName) => fs.readFileSync(getFilePath(fileName), 'utf8'),
+      writeTextFile: async (fileName, text) => fs.writeFileSync(getFilePath(fileName), text),
       async deleteFile(fileName) {
         fs.rmSync(getFilePath(fileName), { force: true });
         fs.rmSync(getPartialPath(fileName), { force: true });

@@ -12,6 +12,13 @@ export const previewDownloadStorage: DownloadStorage = {
     return quota - usage;
   },
   listFileNames,
+  readTextFile: async (fileName) => (await readFile(fileName)).text(),
+  async writeTextFile(fileName, text) {
+    const handle = await (await getDirectory()).getFileHandle(fileName, { create: true });
+    const output = await handle.createWritable();
+    await output.write(text);
+    await output.close();
+  },
   async deleteFile(fileName) {
     const fileNames = await listFileNames();
     if (fileNames.includes(fileName)) await (await getDirectory()).removeEntry(fileName);

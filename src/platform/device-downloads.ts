@@ -62,6 +62,11 @@ export function createDeviceDownloads(): DeviceDownloads {
       getFileSizeBytes: async (fileName) => getSizeBytes(getFile(fileName)),
       getFreeSpaceBytes: async () => Paths.availableDiskSpace,
       listFileNames: async () => (directory.exists ? directory.list().map(({ name }) => name) : []),
+      readTextFile: async (fileName) => getFile(fileName).text(),
+      async writeTextFile(fileName, text) {
+        directory.create({ idempotent: true });
+        getFile(fileName).write(text);
+      },
       async deleteFile(fileName) {
         pausedTransfers.delete(fileName);
         const file = getFile(fileName);

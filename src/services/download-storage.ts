@@ -6,6 +6,9 @@ export interface DownloadStorage {
   getFileSizeBytes(fileName: string): Promise<number | null>;
   getFreeSpaceBytes(): Promise<number>;
   listFileNames(): Promise<string[]>;
+  /** For small metadata files. Rejects when the file does not exist. */
+  readTextFile(fileName: string): Promise<string>;
+  writeTextFile(fileName: string, text: string): Promise<void>;
   /** Also discards the partial data of a transfer to `fileName`. A missing file is no error. */
   deleteFile(fileName: string): Promise<void>;
 }
