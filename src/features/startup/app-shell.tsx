@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { ToastProvider } from '@/components/toast';
+import { DownloadsProvider } from '@/features/downloads/downloads-provider';
 import { NowPlayingProvider } from '@/features/now-playing/now-playing-provider';
 import { PlayerOverlay } from '@/features/player/player-overlay';
 import { usePreference } from '@/features/preferences/use-preference';
@@ -23,9 +24,11 @@ export function AppShell(): ReactNode {
           <ReceiversProvider>
             <NowPlayingProvider>
               <PremiumProvider>
-                <PlayerOverlay>
-                  <RootStack />
-                </PlayerOverlay>
+                <DownloadsProvider>
+                  <PlayerOverlay>
+                    <RootStack />
+                  </PlayerOverlay>
+                </DownloadsProvider>
               </PremiumProvider>
             </NowPlayingProvider>
           </ReceiversProvider>
