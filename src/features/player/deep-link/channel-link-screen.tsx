@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused, useRoute } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
 import { Screen } from '@/components/screen';
@@ -14,7 +14,8 @@ import { channelLinkSchema, resolveChannelLink } from './resolve-channel-link';
 
 /** `play?ref=&receiver=`: hands over to the Player, or explains why it cannot. */
 export function ChannelLinkScreen(): ReactNode {
-  const link = channelLinkSchema.parse(useLocalSearchParams());
+  // `useLocalSearchParams` would decode the already decoded reference again.
+  const link = channelLinkSchema.parse(useRoute().params ?? {});
   const { store } = useNowPlayingRuntime();
   const database = useDatabase();
   const receivers = useReceivers();

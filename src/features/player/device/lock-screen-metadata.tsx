@@ -34,6 +34,11 @@ export function LockScreenMetadata(): ReactNode {
   );
 }
 
+async function findCachedImageUri(cacheKey: string): Promise<string | null> {
+  const path = await Image.getCachePathAsync(cacheKey);
+  return path ? `file://${path}` : null;
+}
+
 /** The system sends no credentials for artwork, so it gets the file in the image cache. */
 function MetadataWithLogo({
   receiverId,
@@ -45,12 +50,12 @@ function MetadataWithLogo({
   const cacheKey = useChannelPicon(receiverId, channel).source?.cacheKey;
   // By the time the stream plays, the Player's own logo has filled the cache.
   const hasOpened = usePlaybackState(({ status }) => status !== 'opening');
-  const { data: path } = useQuery({
-    queryKey: ['artworkPath', cacheKey],
-    queryFn: cacheKey && hasOpened ? () => Image.getCachePathAsync(cacheKey) : skipToken,
+  const { data: artworkUri = null } = useQuery({
+    queryKey: ['artworkUri', cacheKey],
+    queryFn: cacheKey && hasOpened ? () => findCachedImageUri(cacheKey) : skipToken,
   });
 
-  return <Metadata artworkUri={path ? `file://${path}` : null} />;
+  return <Metadata artworkUri={artworkUri} />;
 }
 
 function Metadata({ artworkUri }: { artworkUri: string | null }): ReactNode {

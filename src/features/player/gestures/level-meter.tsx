@@ -59,7 +59,9 @@ const styles = StyleSheet.create({
   column: {
     position: 'absolute',
     top: 0,
-    bottom: 0,
+    // Stays above the zap overlay in landscape.
+    height: 280,
+    maxHeight: '100%',
     justifyContent: 'center',
     pointerEvents: 'none',
   },

@@ -15,7 +15,7 @@ import {
 } from '@/features/now-playing/use-now-playing';
 import { usePlayerActions } from '@/features/now-playing/use-player-actions';
 import { translate } from '@/locales/translate';
-import { darkColors } from '@/theme/colors';
+import { darkColors, fixedColors } from '@/theme/colors';
 import { MAX_OVERLAY_WIDTH, radii, spacing } from '@/theme/metrics';
 
 import { ItemLogo } from '../content/item-logo';
@@ -87,6 +87,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingRight: spacing.xs,
     borderRadius: radii.tinted,
+    boxShadow: `0 0 16px 4px ${fixedColors.backdrop}`,
   },
   summary: {
     flex: 1,

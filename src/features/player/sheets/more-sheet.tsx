@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 
+import type { SheetProps } from '@/components/bottom-sheet';
 import type { SheetOption } from '@/components/option-row';
 import { OptionSheet } from '@/components/option-sheet';
 import { usePlaybackState } from '@/features/now-playing/use-now-playing';
 import { translate } from '@/locales/translate';
 
 import { usePlayerContent } from '../content/player-content';
-import { usePlayerSheet, type SheetProps } from './player-sheet-context';
+import { usePlayerSheet } from './player-sheet-context';
 import { describeSleepDeadline } from './sleep-timer-sheet';
 import { usePlayOnTv } from './use-play-on-tv';
 import { useStreamQuality } from './use-stream-quality';

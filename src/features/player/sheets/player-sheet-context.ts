@@ -19,8 +19,3 @@ export function usePlayerSheet(): PlayerSheetState {
   if (!state) throw new Error('usePlayerSheet was called outside PlayerSheetProvider');
   return state;
 }
-
-export interface SheetProps {
-  isVisible: boolean;
-  onClose(): void;
-}

@@ -1,13 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 
+import type { SheetProps } from '@/components/bottom-sheet';
 import { ConfirmSheet } from '@/components/confirm-sheet';
+import { EventSheet } from '@/features/timers/event-sheet';
 import { translate } from '@/locales/translate';
 
 import { usePlayerContent } from '../content/player-content';
 import { useDeviceErrorHandler } from '../device/use-device-error-handler';
 import { MoreSheet } from './more-sheet';
-import { PlayerSheetContext, type PlayerSheet, type SheetProps } from './player-sheet-context';
+import { PlayerSheetContext, type PlayerSheet } from './player-sheet-context';
 import { QualitySheet } from './quality-sheet';
 import { ResumeSheet } from './resume-sheet';
 import { SleepTimerSheet } from './sleep-timer-sheet';
@@ -17,7 +19,7 @@ import { TunableChannelsSheet } from './tunable-channels-sheet';
 /** Holds the one open sheet and draws it after `children`. */
 export function PlayerSheetProvider({ children }: { children: ReactNode }): ReactNode {
   const [sheet, setSheet] = useState<PlayerSheet | null>(null);
-  const channelItem = usePlayerContent().live?.item;
+  const { live } = usePlayerContent();
   const handleError = useDeviceErrorHandler();
 
   function closeSheet(): void {
@@ -37,8 +39,17 @@ export function PlayerSheetProvider({ children }: { children: ReactNode }): Reac
       <AudioSheet {...getSheetProps('audio')} />
       <QualitySheet {...getSheetProps('quality')} />
       <SleepTimerSheet {...getSheetProps('sleepTimer')} />
-      {channelItem && sheet?.name === 'tunableChannels' && (
-        <TunableChannelsSheet item={channelItem} channels={sheet.channels} onClose={closeSheet} />
+      {live && sheet?.name === 'event' && (
+        <EventSheet
+          receiverId={live.item.receiverId}
+          channel={live.item.channel}
+          event={sheet.event}
+          nowMs={live.nowMs}
+          onClose={closeSheet}
+        />
+      )}
+      {live && sheet?.name === 'tunableChannels' && (
+        <TunableChannelsSheet item={live.item} channels={sheet.channels} onClose={closeSheet} />
       )}
       <ConfirmSheet
         {...getSheetProps('windowDenied')}

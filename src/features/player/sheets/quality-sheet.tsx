@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
+import type { SheetProps } from '@/components/bottom-sheet';
 import { OptionSheet } from '@/components/option-sheet';
 import type { StreamQuality } from '@/enigma2/types';
 import { useNowPlayingRuntime } from '@/features/now-playing/now-playing-context';
 import { translate } from '@/locales/translate';
 
-import type { SheetProps } from './player-sheet-context';
 import { useStreamQuality } from './use-stream-quality';
 
 const QUALITIES: StreamQuality[] = ['original', 'high', 'medium', 'low'];

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import type { SheetProps } from '@/components/bottom-sheet';
 import type { SheetOption } from '@/components/option-row';
 import { OptionSheet } from '@/components/option-sheet';
 import { useToast } from '@/components/toast';
@@ -10,7 +11,6 @@ import { formatDuration } from '@/locales/format-duration';
 import { translate } from '@/locales/translate';
 
 import { usePlayerContent } from '../content/player-content';
-import type { SheetProps } from './player-sheet-context';
 
 const DELAYS_MIN = [15, 30, 45, 60, 90];
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import type { SheetProps } from '@/components/bottom-sheet';
 import type { SheetOption } from '@/components/option-row';
 import { OptionSheet } from '@/components/option-sheet';
 import { useNowPlayingRuntime } from '@/features/now-playing/now-playing-context';
@@ -7,8 +8,6 @@ import { usePlaybackState } from '@/features/now-playing/use-now-playing';
 import { getLanguageName } from '@/locales/language-names';
 import { translate } from '@/locales/translate';
 import type { MediaTrack } from '@/playback/playback-state';
-
-import type { SheetProps } from './player-sheet-context';
 
 function getTrackOptions(
   tracks: readonly MediaTrack[],

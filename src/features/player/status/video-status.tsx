@@ -32,7 +32,11 @@ export function VideoStatus({ buttonSize, logoWidth, showsSpinner }: VideoStatus
   return (
     <View style={styles.layer}>
       {(!hasPicture || isAudioFile) && (
-        <TintGradient tint={tint} fadeTo={fixedColors.black} style={StyleSheet.absoluteFill}>
+        <TintGradient
+          tint={status === 'failed' ? darkColors.surfaceLow : tint}
+          fadeTo={fixedColors.black}
+          style={StyleSheet.absoluteFill}
+        >
           {status !== 'failed' && (
             <ItemLogo width={logoWidth} style={[styles.logo, { marginBottom: centreOffset }]} />
           )}

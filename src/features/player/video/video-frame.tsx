@@ -26,6 +26,7 @@ export function VideoFrame({ layout }: { layout: PlayerLayout }): ReactNode {
   return (
     <View collapsable={false} style={[styles.frame, frameStyle]}>
       <Animated.View
+        testID="video-picture"
         collapsable={false}
         style={[styles.picture, isFloating && styles.floating, pictureStyle]}
       >
@@ -42,7 +43,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     overflow: 'hidden',
     backgroundColor: fixedColors.black,
-    pointerEvents: 'box-none',
   },
   floating: {
     borderRadius: radii.card,

@@ -66,11 +66,12 @@ export function VideoSurface({
           entering={FadeIn.duration(FADE_DURATION_MS)}
           exiting={FadeOut.duration(FADE_DURATION_MS)}
           onTouchStart={visibility.extendVisibility}
-          style={styles.layer}
+          pointerEvents="box-none"
+          style={StyleSheet.absoluteFill}
         >
           {controls}
           {!failure && (
-            <View style={[styles.layer, styles.centred]}>
+            <View style={styles.transport}>
               <TransportControls variant={variant} />
             </View>
           )}
@@ -83,7 +84,6 @@ export function VideoSurface({
 }
 
 const styles = StyleSheet.create({
-  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
-  centred: { justifyContent: 'center' },
+  transport: { ...StyleSheet.absoluteFill, justifyContent: 'center', pointerEvents: 'box-none' },
   failure: { ...StyleSheet.absoluteFill, paddingHorizontal: FAILURE_SIDE_INSET },
 });

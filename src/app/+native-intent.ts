@@ -1,0 +1,1 @@
+export { redirectSystemPath } from '@/features/player/deep-link/redirect-system-path';
