@@ -1,4 +1,4 @@
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, type PropsWithChildren, type ReactElement, type Ref } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -19,18 +19,20 @@ export interface SheetProps {
   title?: string;
 }
 
-export function BottomSheet({
-  isVisible,
-  ...sheetProps
-}: PropsWithChildren<SheetProps>): ReactElement | null {
+interface BottomSheetProps extends PropsWithChildren<SheetProps> {
+  scrollRef?: Ref<ScrollView>;
+}
+
+export function BottomSheet({ isVisible, ...sheetProps }: BottomSheetProps): ReactElement | null {
   return isVisible ? <OpenSheet {...sheetProps} /> : null;
 }
 
 function OpenSheet({
   onClose,
   title,
+  scrollRef,
   children,
-}: PropsWithChildren<Omit<SheetProps, 'isVisible'>>): ReactElement {
+}: Omit<BottomSheetProps, 'isVisible'>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { backdropStyle, sheetStyle, dragGesture, onSheetLayout, dismiss } =
@@ -42,7 +44,7 @@ function OpenSheet({
   return (
     <WindowOverlay onRequestClose={dismiss}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
-      <View style={[styles.frame, { paddingTop: insets.top + spacing.xxxl }]}>
+      <View style={[styles.frame, { paddingTop: insets.top }]}>
         <Pressable
           role="button"
           aria-label={translate('components.closeSheet')}
@@ -61,6 +63,7 @@ function OpenSheet({
             </View>
           </GestureDetector>
           <ScrollView
+            ref={scrollRef}
             alwaysBounceVertical={false}
             contentContainerStyle={{ paddingBottom: Math.max(insets.bottom, spacing.md) }}
           >
@@ -76,7 +79,7 @@ const useStyles = createThemedStyles((colors) => ({
   backdrop: { backgroundColor: fixedColors.backdrop },
   frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   sheet: {
-    flexShrink: 1,
+    maxHeight: '91%',
     width: '100%',
     maxWidth: MAX_OVERLAY_WIDTH,
     borderTopLeftRadius: radii.sheet,

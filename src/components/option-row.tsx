@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/themed-styles';
@@ -21,7 +21,11 @@ export interface SheetOption {
   isDestructive?: boolean;
 }
 
-export function OptionRow({ option }: { option: SheetOption }): ReactElement {
+interface OptionRowProps extends Pick<ViewProps, 'onLayout'> {
+  option: SheetOption;
+}
+
+export function OptionRow({ option, onLayout }: OptionRowProps): ReactElement {
   const styles = useStyles();
   const { label, onPress, icon, detail, trailingIcon, isSelected, isDestructive } = option;
   const isChoice = isSelected !== undefined;
@@ -37,6 +41,7 @@ export function OptionRow({ option }: { option: SheetOption }): ReactElement {
         if (isChoice) playSelectionHaptic();
         onPress();
       }}
+      onLayout={onLayout}
       style={styles.row}
       pressedStyle={styles.pressed}
     >

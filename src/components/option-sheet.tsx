@@ -1,11 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, type LayoutChangeEvent, type ScrollView } from 'react-native';
 
 import { spacing } from '@/theme/metrics';
 
 import { AppText } from './app-text';
 import { BottomSheet, type SheetProps } from './bottom-sheet';
 import { OptionRow, type SheetOption } from './option-row';
+
+// Points that stay visible above the selected option of a long list.
+const SCROLL_MARGIN = 190;
 
 interface OptionSheetProps extends SheetProps {
   /** Pressing one calls `onClose`, then its `onPress`, which may open another sheet. */
@@ -20,16 +23,26 @@ export function OptionSheet({
   header,
   ...sheetProps
 }: OptionSheetProps): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+
+  const scrollToRow = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    scrollRef.current?.scrollTo({ y: Math.max(0, layout.y - SCROLL_MARGIN), animated: false });
+  };
+
   const selectOption = (option: SheetOption): void => {
     sheetProps.onClose();
     option.onPress();
   };
 
   return (
-    <BottomSheet {...sheetProps}>
+    <BottomSheet {...sheetProps} scrollRef={scrollRef}>
       {header}
       {options.map((option) => (
-        <OptionRow key={option.key} option={{ ...option, onPress: () => selectOption(option) }} />
+        <OptionRow
+          key={option.key}
+          option={{ ...option, onPress: () => selectOption(option) }}
+          onLayout={option.isSelected ? scrollToRow : undefined}
+        />
       ))}
       {options.length === 0 && (
         <AppText color="textSecondary" align="center" style={styles.emptyText}>

@@ -6,6 +6,7 @@ import { MIN_TOUCH_SIZE, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/themed-styles';
 
 import { AppText } from './app-text';
+import { EdgeFade } from './edge-fade';
 import { playSelectionHaptic } from './haptics';
 import { Touchable } from './touchable';
 
@@ -39,40 +40,44 @@ export function TabStrip<Key extends string>({
 
   return (
     <View style={styles.strip}>
-      <ScrollView
-        ref={scrollRef}
-        role="tablist"
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.tabs}
-      >
-        {tabs.map(({ key, label }) => (
-          <Touchable
-            key={key}
-            role="tab"
-            aria-label={label}
-            aria-selected={key === selectedKey}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setTabOffsets((offsets) => ({ ...offsets, [key]: layout.x }))
-            }
-            onPress={() => {
-              playSelectionHaptic();
-              onSelect(key);
-            }}
-            style={styles.tab}
-          >
-            <AppText
-              variant="overline"
-              color={key === selectedKey ? 'textPrimary' : 'textTertiary'}
-              numberOfLines={1}
+      <View style={styles.scrollArea}>
+        <ScrollView
+          ref={scrollRef}
+          role="tablist"
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.tabs}
+        >
+          {tabs.map(({ key, label }) => (
+            <Touchable
+              key={key}
+              role="tab"
+              aria-label={label}
+              aria-selected={key === selectedKey}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setTabOffsets((offsets) => ({ ...offsets, [key]: layout.x }))
+              }
+              onPress={() => {
+                playSelectionHaptic();
+                onSelect(key);
+              }}
+              style={styles.tab}
             >
-              {label}
-            </AppText>
-            {key === selectedKey && <View style={styles.underline} />}
-          </Touchable>
-        ))}
-      </ScrollView>
+              <AppText
+                variant="overline"
+                color={key === selectedKey ? 'textPrimary' : 'textTertiary'}
+                numberOfLines={1}
+              >
+                {label}
+              </AppText>
+              {key === selectedKey && <View style={styles.underline} />}
+            </Touchable>
+          ))}
+        </ScrollView>
+        <EdgeFade edge="left" />
+        <EdgeFade edge="right" />
+      </View>
       {trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
@@ -80,7 +85,8 @@ export function TabStrip<Key extends string>({
 
 const useStyles = createThemedStyles((colors) => ({
   strip: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.separatorLine },
-  tabs: { paddingHorizontal: spacing.xs },
+  scrollArea: { flex: 1 },
+  tabs: { paddingLeft: spacing.xs, paddingRight: spacing.md },
   tab: { minHeight: MIN_TOUCH_SIZE, maxWidth: 260, justifyContent: 'center', padding: spacing.md },
   underline: {
     position: 'absolute',

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { darkColors, withOpacity } from '@/theme/colors';
+import { blendColors, darkColors } from '@/theme/colors';
 import { DarkTheme } from '@/theme/theme-provider';
 
 const START_POINT = { x: 0, y: 0 };
@@ -32,10 +32,10 @@ export function TintGradient({
 }: TintGradientProps): ReactElement {
   return (
     <LinearGradient
-      colors={[tint, fadeTo ?? withOpacity(tint, END_OPACITY)]}
+      colors={[tint, fadeTo ?? blendColors(tint, darkColors.surfaceLow, END_OPACITY)]}
       start={START_POINT}
       end={END_POINTS[direction]}
-      style={[fadeTo === undefined && styles.base, styles.clip, style]}
+      style={[styles.clip, style]}
     >
       <DarkTheme>{children}</DarkTheme>
     </LinearGradient>
@@ -43,6 +43,5 @@ export function TintGradient({
 }
 
 const styles = StyleSheet.create({
-  base: { backgroundColor: darkColors.surfaceLow },
   clip: { overflow: 'hidden' },
 });

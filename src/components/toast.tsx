@@ -6,9 +6,10 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { fixedColors } from '@/theme/colors';
 import { MAX_OVERLAY_WIDTH, spacing } from '@/theme/metrics';
@@ -30,8 +31,6 @@ const ToastContext = createContext<ShowToast | undefined>(undefined);
 
 /** Shows one toast at a time above `children`; a new one replaces the current one. */
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast>();
 
   useEffect(() => {
@@ -46,17 +45,31 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <ToastContext value={showToast}>
       {children}
-      <View style={[styles.host, { top: insets.top + spacing.sm }]}>
-        {toast && (
-          <Animated.View entering={FadeIn} exiting={FadeOut} style={styles.toast}>
-            {toast.icon && <Icon name={toast.icon} size={18} />}
-            <AppText weight="600" style={styles.message}>
-              {toast.message}
-            </AppText>
-          </Animated.View>
-        )}
-      </View>
+      {toast && <ToastOverlay toast={toast} />}
     </ToastContext>
+  );
+}
+
+function ToastOverlay({ toast }: { toast: Toast }): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const content = (
+    <View style={[styles.host, { top: insets.top + spacing.sm }]}>
+      <Animated.View entering={FadeIn} style={styles.toast}>
+        {toast.icon && <Icon name={toast.icon} size={18} />}
+        <AppText weight="600" style={styles.message}>
+          {toast.message}
+        </AppText>
+      </Animated.View>
+    </View>
+  );
+
+  if (Platform.OS !== 'ios') return content;
+  // On iOS a modal route covers the root view.
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {content}
+    </FullWindowOverlay>
   );
 }
 

@@ -1,4 +1,4 @@
-import { darkColors, fixedColors, lightColors, withOpacity } from './colors';
+import { blendColors, darkColors, fixedColors, lightColors, withOpacity } from './colors';
 import { channelTints, getChannelTint } from './tints';
 
 const MIN_TEXT_CONTRAST = 4.5;
@@ -103,4 +103,8 @@ it.each([
   ['', '#163670'],
 ])('gives the channel "%s" the tint %s', (channelName, expected) => {
   expect(getChannelTint(channelName)).toBe(expected);
+});
+
+it('blends a colour over an opaque background', () => {
+  expect(blendColors('#FF6400', '#00640A', 0.4)).toBe('#666406');
 });

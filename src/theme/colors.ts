@@ -40,10 +40,23 @@ export const lightColors: ThemeColors = {
   piconBackground: '#26262A',
 };
 
+function formatHexByte(value: number): string {
+  return Math.round(value).toString(16).padStart(2, '0');
+}
+
 /** Appends an alpha channel to a `#RRGGBB` colour. `opacity` is in the range 0..1. */
 export function withOpacity(hexColor: string, opacity: number): string {
-  const alpha = Math.round(opacity * 255);
-  return `${hexColor}${alpha.toString(16).padStart(2, '0')}`;
+  return hexColor + formatHexByte(opacity * 255);
+}
+
+/** The opaque colour of `foreground` at `opacity` over `background`, both `#RRGGBB`. */
+export function blendColors(foreground: string, background: string, opacity: number): string {
+  const channels = [1, 3, 5].map((offset) => {
+    const foregroundValue = parseInt(foreground.slice(offset, offset + 2), 16);
+    const backgroundValue = parseInt(background.slice(offset, offset + 2), 16);
+    return formatHexByte(foregroundValue * opacity + backgroundValue * (1 - opacity));
+  });
+  return `#${channels.join('')}`;
 }
 
 const BLACK = '#000000';

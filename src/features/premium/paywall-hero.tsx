@@ -22,7 +22,7 @@ export function PaywallHero({ preview }: { preview: PaywallPreview | undefined }
       <TintGradient tint={VIOLET_TINT} style={[styles.tile, styles.leftTile]}>
         <Icon name="train" size={30} style={styles.tileIcon} />
       </TintGradient>
-      <View style={[styles.centre, preview && styles.cardSlot]}>
+      <View style={[styles.foreground, preview && styles.cardSlot]}>
         {preview ? <RecordingCard preview={preview} /> : <AppIcon size={132} />}
       </View>
       <TintGradient tint={TEAL_TINT} style={[styles.tile, styles.rightTile]}>
@@ -56,7 +56,7 @@ function RecordingCard({ preview }: { preview: PaywallPreview }): ReactElement {
 
 const styles = StyleSheet.create({
   hero: { minHeight: 144, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-  centre: { zIndex: 1 },
+  foreground: { zIndex: 1 },
   cardSlot: { flexShrink: 1, width: 232 },
   tile: {
     top: 16,

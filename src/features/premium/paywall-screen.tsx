@@ -1,8 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
+import { EdgeFade } from '@/components/edge-fade';
 import { ModalScreen } from '@/components/modal-screen';
 import { StackHeader } from '@/components/stack-header';
 import { translate } from '@/locales/translate';
@@ -14,24 +15,33 @@ import { PaywallHero } from './paywall-hero';
 import { PurchaseControls } from './purchase-controls';
 import { usePaywallRequest } from './use-paywall-request';
 
+// In a shorter window the hero would push the benefits out of view.
+const MIN_HEIGHT_FOR_HERO = 700;
+
 export function PaywallScreen(): ReactElement {
   const { colors } = useTheme();
-  const request = usePaywallRequest();
+  const { height } = useWindowDimensions();
+  const preview = usePaywallRequest()?.preview;
 
   return (
     <ModalScreen>
       <LinearGradient colors={[colors.surfaceHigh, colors.screenBackground]} style={styles.glow} />
       <StackHeader isModal title={translate('premium.title')} />
-      <ScrollView
-        alwaysBounceVertical={false}
-        contentContainerStyle={[styles.column, styles.content]}
-      >
-        <PaywallHero preview={request?.preview} />
-        <AppText role="heading" variant="displayHeading" align="center" style={styles.headline}>
-          {translate('premium.headline')}
-        </AppText>
-        <BenefitList />
-      </ScrollView>
+      <View style={styles.scrollArea}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={[styles.column, styles.content]}
+        >
+          {(preview !== undefined || height >= MIN_HEIGHT_FOR_HERO) && (
+            <PaywallHero preview={preview} />
+          )}
+          <AppText role="heading" variant="displayHeading" align="center" style={styles.headline}>
+            {translate('premium.headline')}
+          </AppText>
+          <BenefitList />
+        </ScrollView>
+        <EdgeFade edge="bottom" />
+      </View>
       <View style={styles.column}>
         <PurchaseControls />
       </View>
@@ -41,17 +51,15 @@ export function PaywallScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   glow: { position: 'absolute', top: 0, right: 0, left: 0, height: 240 },
+  scrollArea: { flex: 1 },
   column: { width: '100%', maxWidth: 440, alignSelf: 'center' },
   content: {
     flexGrow: 1,
     justifyContent: 'center',
+    gap: spacing.xxl,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xxl,
   },
-  headline: {
-    maxWidth: 330,
-    alignSelf: 'center',
-    marginTop: spacing.xxxl,
-    marginBottom: spacing.xxl,
-  },
+  headline: { maxWidth: 330, alignSelf: 'center', marginTop: spacing.sm },
 });

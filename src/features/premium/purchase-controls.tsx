@@ -47,7 +47,7 @@ export function PurchaseControls(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: spacing.xl, paddingTop: spacing.md },
+  controls: { paddingHorizontal: spacing.xl },
   message: { marginBottom: spacing.md },
   buyButton: { marginTop: 14, marginBottom: 6 },
 });

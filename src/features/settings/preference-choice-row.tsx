@@ -5,7 +5,7 @@ import { OptionSheet } from '@/components/option-sheet';
 import { SettingRow } from '@/components/setting-row';
 import type { PreferenceName, Preferences } from '@/features/preferences/preferences';
 
-import { usePreferenceState } from './use-preference-state';
+import { usePreferenceState } from '@/features/preferences/use-preference-state';
 
 interface Choice<Value> {
   value: Value;

@@ -4,7 +4,7 @@ import type { SettingRowProps } from '@/components/setting-row';
 import { SwitchRow } from '@/components/switch-row';
 import type { PreferenceName, Preferences } from '@/features/preferences/preferences';
 
-import { usePreferenceState } from './use-preference-state';
+import { usePreferenceState } from '@/features/preferences/use-preference-state';
 
 type BooleanPreferenceName = {
   [Name in PreferenceName]: Preferences[Name] extends boolean ? Name : never;

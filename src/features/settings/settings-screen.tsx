@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ContentColumn } from '@/components/content-column';
@@ -19,13 +20,18 @@ import { QualityGroup } from './groups/quality-group';
 
 export function SettingsScreen(): ReactElement {
   const miniPlayerInset = useMiniPlayerInset();
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
 
   return (
     <Screen>
       <ContentColumn>
         <TabHeader title={translate('components.tabs.settings')} />
       </ContentColumn>
-      <ScrollView contentContainerStyle={{ paddingBottom: spacing.xxl + miniPlayerInset }}>
+      <ScrollView
+        ref={scrollRef}
+        contentContainerStyle={{ paddingBottom: spacing.xxl + miniPlayerInset }}
+      >
         <ContentColumn style={styles.groups}>
           <ActiveReceiverCard />
           <PlaybackGroup />

@@ -13,9 +13,9 @@ export const settings: typeof english = {
     audioLanguage: 'Tonsprache',
     automatic: 'Automatisch',
     instantZapping: 'Sofort umschalten',
-    instantZappingDetail: 'Lädt im Heim-WLAN den nächsten Sender vor',
+    instantZappingDetail: 'Lädt zu Hause den Folgesender vor',
   },
-  quality: { title: 'Bildqualität', home: 'Zu Hause', away: 'Unterwegs oder mit mobilen Daten' },
+  quality: { title: 'Bildqualität', home: 'Zu Hause', away: 'Unterwegs und mobil' },
   downloads: {
     title: 'Downloads',
     wifiOnly: 'Nur im WLAN laden',

@@ -11,7 +11,7 @@ export const settings = {
     audioLanguage: 'Audio language',
     automatic: 'Automatic',
     instantZapping: 'Instant zapping',
-    instantZappingDetail: 'Preloads the next channel on your home Wi-Fi',
+    instantZappingDetail: 'Preloads the next channel at home',
   },
   quality: { title: 'Picture quality', home: 'At home', away: 'Away or on mobile data' },
   downloads: {

@@ -7,12 +7,16 @@ const settingsScene: Scene = {
   receiver: { transcoding: 'in-process' },
   async run(app, capture) {
     await openSettings(app);
+    await app.page.getByText(app.translate('settings.noReceiver')).scrollIntoViewIfNeeded();
     await capture('no-receiver');
     await app.getControl('tab', 'components.tabs.tv').click();
     await addReceiver(app);
     await openSettings(app);
     await capture('top');
 
+    await clickSettingRow(app, 'settings.playback.subtitleLanguage');
+    await app.getControl('radio', 'languages.pl').click();
+    await app.page.getByRole('button', { name: app.translate('languages.pl') }).waitFor();
     await clickSettingRow(app, 'settings.playback.subtitleLanguage');
     await capture('language-sheet');
     await app.getControl('radio', 'languages.en').click();

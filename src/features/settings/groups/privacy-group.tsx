@@ -8,7 +8,7 @@ import { useDiagnosticsLog } from '@/features/diagnostics/use-diagnostics-log';
 import { usePreference } from '@/features/preferences/use-preference';
 import { translate } from '@/locales/translate';
 
-import { useWriteFailureToast } from '../use-preference-state';
+import { useWriteFailureToast } from '@/features/preferences/use-preference-state';
 
 export function PrivacyGroup(): ReactElement {
   const log = useDiagnosticsLog();
