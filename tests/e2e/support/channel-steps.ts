@@ -1,0 +1,7 @@
+import type { PreviewApp } from './preview-app';
+
+/** Resolves when the channel is among the recently watched, also behind the Player. */
+export function waitForRecentChannel(app: PreviewApp, name: string): Promise<void> {
+  const label = app.translate('channels.playAgain', { name });
+  return app.page.getByLabel(label).waitFor({ state: 'attached' });
+}
