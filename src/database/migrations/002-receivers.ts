@@ -1,6 +1,6 @@
 export const receiversMigration = `
   CREATE TABLE receivers (
-    id TEXT PRIMARY KEY,
+    id TEXT PRIMARY KEY NOT NULL,
     name TEXT NOT NULL,
     host TEXT NOT NULL,
     web_port INTEGER NOT NULL,

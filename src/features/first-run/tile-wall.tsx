@@ -72,7 +72,7 @@ export function TileWall(): ReactNode {
       </View>
       <LinearGradient
         colors={[opaque, opaque, clear, clear, opaque]}
-        locations={[0, 0.04, 0.26, 0.55, 0.98]}
+        locations={[0, 0.08, 0.32, 0.58, 0.98]}
         style={StyleSheet.absoluteFill}
       />
     </View>

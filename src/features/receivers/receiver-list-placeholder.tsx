@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { SkeletonCards } from '@/components/skeleton-cards';
 import { StatusPanel } from '@/components/status-panel';
+import { isReceiverError } from '@/enigma2/receiver-error';
 import { translate } from '@/locales/translate';
 
 import { describeReceiverError } from './describe-receiver-error';
@@ -27,20 +28,23 @@ export function ReceiverListPlaceholder({ result }: { result: PendingResult }): 
   }
 
   const { title, detail } = describeReceiverError(result.error);
+  const retry = {
+    label: translate('common.retry'),
+    onPress: result.refresh,
+    isBusy: result.isRefreshing,
+  };
+  const edit = {
+    label: translate('receivers.editReceiver'),
+    onPress: () => openReceiverEditor(receiverId),
+  };
+  const needsLogin = isReceiverError(result.error, 'unauthorized');
   return (
     <StatusPanel
       icon={getErrorIcon(result.error)}
       title={title}
       message={detail}
-      action={{
-        label: translate('common.retry'),
-        onPress: result.refresh,
-        isBusy: result.isRefreshing,
-      }}
-      secondaryAction={{
-        label: translate('receivers.editReceiver'),
-        onPress: () => openReceiverEditor(receiverId),
-      }}
+      action={needsLogin ? edit : retry}
+      secondaryAction={needsLogin ? retry : edit}
     />
   );
 }

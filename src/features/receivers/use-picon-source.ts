@@ -1,7 +1,8 @@
 import { buildPiconResource } from '@/enigma2/web-urls';
 
 import { buildConnection } from './receiver';
-import { useReceiver, useReceiverClient, useReceiverLocation } from './use-receivers';
+import type { ReceiverManager } from './receiver-manager';
+import { useManagerValue, useReceiverClient } from './use-receivers';
 
 interface PiconSource {
   source: { uri: string; headers: Record<string, string>; cacheKey: string } | null;
@@ -9,16 +10,25 @@ interface PiconSource {
   isVerified: boolean;
 }
 
+function buildPiconUrl(
+  manager: ReceiverManager,
+  receiverId: string | null,
+  piconPath: string | null,
+): string | null {
+  const receiver = manager.findReceiver(receiverId);
+  if (!receiver || piconPath === null) return null;
+  const { location } = manager.getConnectionState(receiver.id);
+  return buildPiconResource(buildConnection(receiver, location, null), piconPath).url;
+}
+
 /** Has a source before the address is verified, so that a cached image shows at once. */
 export function usePiconSource(receiverId: string | null, piconPath: string | null): PiconSource {
-  const receiver = useReceiver(receiverId);
+  // Selects the URL, not the receiver, so that a status check rerenders no picon.
+  const uri = useManagerValue((manager) => buildPiconUrl(manager, receiverId, piconPath));
   const client = useReceiverClient(receiverId);
-  const location = useReceiverLocation(receiverId);
   const isVerified = client !== null;
-  if (!receiver || piconPath === null) return { source: null, isVerified };
+  if (uri === null || piconPath === null) return { source: null, isVerified };
 
-  const connection =
-    client?.connection ?? buildConnection({ ...receiver, username: null }, location, null);
-  const { url, headers } = buildPiconResource(connection, piconPath);
-  return { source: { uri: url, headers, cacheKey: `${receiver.id}${piconPath}` }, isVerified };
+  const headers = client ? buildPiconResource(client.connection, piconPath).headers : {};
+  return { source: { uri, headers, cacheKey: `${receiverId}${piconPath}` }, isVerified };
 }

@@ -15,7 +15,8 @@ export function useReceiverManager(): ReceiverManager {
   return manager;
 }
 
-function useManagerValue<Value>(select: (manager: ReceiverManager) => Value): Value {
+/** Rerenders only when the selected value changes. */
+export function useManagerValue<Value>(select: (manager: ReceiverManager) => Value): Value {
   const manager = useReceiverManager();
   return useSyncExternalStore(manager.subscribe, () => select(manager));
 }

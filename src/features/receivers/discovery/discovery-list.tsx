@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 
 import { playSelectionHaptic } from '@/components/haptics';
+import { Icon } from '@/components/icon';
 import { NoticeBanner } from '@/components/notice-banner';
 import { SettingGroup } from '@/components/setting-group';
 import { SettingRow } from '@/components/setting-row';
@@ -10,12 +11,13 @@ import { translate } from '@/locales/translate';
 import { useReceivers } from '../use-receivers';
 import { useDiscoveredReceivers, type DiscoveredReceiver } from './use-discovered-receivers';
 
-/** The receivers nearby that are not stored yet. Renders nothing until there is one. */
-export function DiscoveryList({
-  onSelect,
-}: {
+interface DiscoveryListProps {
+  selectedHost?: string;
   onSelect(receiver: DiscoveredReceiver): void;
-}): ReactNode {
+}
+
+/** The receivers nearby that are not stored yet. Renders nothing until there is one. */
+export function DiscoveryList({ selectedHost, onSelect }: DiscoveryListProps): ReactNode {
   const storedReceivers = useReceivers();
   const { receivers, isPermissionDenied } = useDiscoveredReceivers();
   const newReceivers = receivers.filter(
@@ -44,6 +46,11 @@ export function DiscoveryList({
           icon="tv-outline"
           title={receiver.name}
           detail={receiver.address.host}
+          trailing={
+            receiver.address.host === selectedHost ? (
+              <Icon name="checkmark" color="successText" />
+            ) : undefined
+          }
           onPress={() => {
             playSelectionHaptic();
             onSelect(receiver);

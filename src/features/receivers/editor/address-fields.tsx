@@ -12,9 +12,10 @@ import type { ReceiverFormValues } from './receiver-form';
 interface AddressFieldsProps {
   location: ReceiverLocation;
   nextField?: TextFieldName;
+  autoFocus?: boolean;
 }
 
-export function AddressFields({ location, nextField }: AddressFieldsProps): ReactNode {
+export function AddressFields({ location, nextField, autoFocus }: AddressFieldsProps): ReactNode {
   const form = useFormContext<ReceiverFormValues>();
 
   return (
@@ -25,6 +26,7 @@ export function AddressFields({ location, nextField }: AddressFieldsProps): Reac
         label={translate(`receiverEditor.${location}.host`)}
         placeholder={translate(`receiverEditor.${location}.hostPlaceholder`)}
         keyboardType="url"
+        autoFocus={autoFocus}
         onBlur={() => splitHostFields(form)}
       />
       <FieldPair>

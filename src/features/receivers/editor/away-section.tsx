@@ -37,7 +37,7 @@ export function AwaySection(): ReactNode {
       </SettingGroup>
       {isExpanded && (
         <>
-          <AddressFields location="away" />
+          <AddressFields location="away" autoFocus={host === ''} />
           <SettingGroup>
             <HttpsSwitches location="away" />
           </SettingGroup>

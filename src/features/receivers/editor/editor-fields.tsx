@@ -17,11 +17,14 @@ import type { ReceiverFormValues } from './receiver-form';
 
 export function EditorFields({ hasAuthError }: { hasAuthError: boolean }): ReactNode {
   const form = useFormContext<ReceiverFormValues>();
-  const streamAuth = useWatch({ control: form.control, name: 'streamAuth' });
+  const [host, streamAuth] = useWatch({ control: form.control, name: ['home.host', 'streamAuth'] });
 
   return (
     <>
-      <DiscoveryList onSelect={(receiver) => fillDiscoveredReceiver(form, receiver)} />
+      <DiscoveryList
+        selectedHost={host}
+        onSelect={(receiver) => fillDiscoveredReceiver(form, receiver)}
+      />
       <EditorField
         name="name"
         nextField="home.host"

@@ -58,7 +58,7 @@ export function EditorFooter({ actions }: { actions: EditorActions }): ReactNode
 const styles = StyleSheet.create({
   // With the keyboard open or large text the results scroll, and the fields keep their room.
   footer: {
-    maxHeight: '52%',
+    maxHeight: '62%',
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

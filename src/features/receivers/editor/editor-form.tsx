@@ -40,7 +40,7 @@ export function EditorForm({ receiver, initialValues }: EditorFormProps): ReactN
     <FormProvider {...form}>
       {/* Android draws edge to edge, so the keyboard does not resize its window either. */}
       <KeyboardAvoidingView behavior="padding" style={styles.form}>
-        <EditorScrollView>
+        <EditorScrollView isLocked={actions.saveStatus === 'pending'}>
           <EditorFields hasAuthError={hasAuthError} />
         </EditorScrollView>
         <EditorFooter actions={actions} />

@@ -2,13 +2,19 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, TextInput, View } from 'react-native';
 
 import { ContentColumn } from '@/components/content-column';
-import { spacing } from '@/theme/metrics';
+import { DISABLED_OPACITY, spacing } from '@/theme/metrics';
 
 /** Room above the focused field for its label and a banner. */
 const FOCUSED_FIELD_OFFSET = 120;
 
+interface EditorScrollViewProps {
+  /** Blocks touches, so that nothing is typed that a running save would miss. */
+  isLocked: boolean;
+  children: ReactNode;
+}
+
 /** Scrolls the focused field into the area that the keyboard and the buttons leave. */
-export function EditorScrollView({ children }: { children: ReactNode }): ReactNode {
+export function EditorScrollView({ isLocked, children }: EditorScrollViewProps): ReactNode {
   const scrollView = useRef<ScrollView>(null);
   const content = useRef<View>(null);
 
@@ -24,7 +30,7 @@ export function EditorScrollView({ children }: { children: ReactNode }): ReactNo
 
   return (
     <ScrollView ref={scrollView} keyboardShouldPersistTaps="handled" style={styles.scrollView}>
-      <View ref={content} collapsable={false}>
+      <View ref={content} collapsable={false} style={isLocked && styles.locked}>
         <ContentColumn style={styles.fields}>{children}</ContentColumn>
       </View>
     </ScrollView>
@@ -33,5 +39,6 @@ export function EditorScrollView({ children }: { children: ReactNode }): ReactNo
 
 const styles = StyleSheet.create({
   scrollView: { flex: 1 },
+  locked: { pointerEvents: 'none', opacity: DISABLED_OPACITY },
   fields: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });
