@@ -37,6 +37,8 @@ export interface ReceiverOptions {
   jitterMs: number;
   /** Seeds random join points and jitter; `null` joins at the loop's current point. */
   joinSeed: number | null;
+  /** The offset into the loop at which streams start; it takes precedence over `joinSeed`. */
+  joinPointMs: number | null;
   /** Programme numbers that the PAT lists beside the service's own, without a PMT. */
   otherProgramNumbers: number[];
   /** Keyed by channel name. */
@@ -79,6 +81,7 @@ export const DEFAULT_OPTIONS: Omit<ReceiverOptions, 'lineup' | 'recordings'> = {
   tuneDelayMs: 0,
   jitterMs: 0,
   joinSeed: null,
+  joinPointMs: null,
   otherProgramNumbers: [],
   signals: {},
   allowsCors: false,

@@ -17,13 +17,13 @@ export function startPacer(
   multiplexer: Multiplexer,
   send: (data: Buffer) => void,
 ): () => void {
-  const { tuneDelayMs, joinSeed } = state.options;
+  const { tuneDelayMs, joinSeed, joinPointMs } = state.options;
   const startMs = performance.now() + tuneDelayMs;
   const joinRandom = state.getJoinRandom();
   const getJitterRandom = createRandom(joinRandom);
-  const firstIndex = Math.floor(
-    joinSeed === null ? startMs / SLICE_MS : joinRandom * multiplexer.slicesPerLoop,
-  );
+  const defaultJoinPointMs =
+    joinSeed === null ? startMs : joinRandom * multiplexer.slicesPerLoop * SLICE_MS;
+  const firstIndex = Math.floor((joinPointMs ?? defaultJoinPointMs) / SLICE_MS);
   let sentCount = 0;
   let jitter = { periodIndex: -1, delayMs: 0 };
 
