@@ -10,7 +10,9 @@ import { languages } from './en/languages';
 import { player } from './en/player';
 import { receiverErrors } from './en/receiver-errors';
 import { receivers } from './en/receivers';
+import { recordings } from './en/recordings';
 import { receiverEditor } from './en/receiver-editor';
+import { search } from './en/search';
 import { startup } from './en/startup';
 import { timers } from './en/timers';
 
@@ -27,7 +29,9 @@ export const english = {
   player,
   receiverErrors,
   receivers,
+  recordings,
   receiverEditor,
+  search,
   startup,
   timers,
 };

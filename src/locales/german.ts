@@ -10,7 +10,9 @@ import { languages } from './de/languages';
 import { player } from './de/player';
 import { receiverErrors } from './de/receiver-errors';
 import { receivers } from './de/receivers';
+import { recordings } from './de/recordings';
 import { receiverEditor } from './de/receiver-editor';
+import { search } from './de/search';
 import { startup } from './de/startup';
 import { timers } from './de/timers';
 import type { english } from './english';
@@ -28,7 +30,9 @@ export const german: typeof english = {
   player,
   receiverErrors,
   receivers,
+  recordings,
   receiverEditor,
+  search,
   startup,
   timers,
 };

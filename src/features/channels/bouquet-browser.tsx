@@ -2,19 +2,16 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@/components/icon-button';
-import { SkeletonCards } from '@/components/skeleton-cards';
 import type { Bouquet, BouquetKind } from '@/enigma2/types';
 import { useMiniPlayerInset } from '@/features/now-playing/use-now-playing';
 import { usePlayerActions } from '@/features/now-playing/use-player-actions';
-import { ReceiverListEmpty } from '@/features/receivers/receiver-list-empty';
-import { ReceiverListPlaceholder } from '@/features/receivers/receiver-list-placeholder';
 import { ReceiverTabHeader } from '@/features/receivers/receiver-tab-header';
 import type { ReceiverQueryResult } from '@/features/receivers/use-cached-receiver-query';
 import { translate } from '@/locales/translate';
 
 import type { BouquetChannel } from './bouquet-channel';
-import { BOUQUET_KIND_ICONS } from './bouquet-kind-icons';
 import { BouquetPicker } from './bouquet-picker';
+import { BouquetsPlaceholder } from './bouquets-placeholder';
 import { ChannelList } from './channel-list';
 import { openSubBouquet } from './open-sub-bouquet';
 import { RecentChannels } from './recent-channels';
@@ -71,22 +68,5 @@ export function BouquetBrowser({ receiverId, kind, result }: BouquetBrowserProps
         <BouquetsPlaceholder kind={kind} result={result} />
       )}
     </>
-  );
-}
-
-function BouquetsPlaceholder({
-  kind,
-  result,
-}: Omit<BouquetBrowserProps, 'receiverId'>): ReactElement {
-  if (result.status !== 'ready') return <ReceiverListPlaceholder result={result} />;
-  // The remembered selection is still being read.
-  if (result.data.length > 0) return <SkeletonCards />;
-  return (
-    <ReceiverListEmpty
-      icon={BOUQUET_KIND_ICONS[kind]}
-      title={translate(`channels.noBouquets.${kind}`)}
-      message={translate('channels.noBouquetsHint')}
-      result={result}
-    />
   );
 }

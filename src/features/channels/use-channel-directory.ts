@@ -1,6 +1,7 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useDatabase } from '@/database/database-context';
+import type { ReceiverClient } from '@/enigma2/receiver-client';
 import { getReceiverQueryKey } from '@/features/receivers/receiver-query-keys';
 import {
   useCachedReceiverQuery,
@@ -12,8 +13,12 @@ import { readChannelDirectory } from './channel-directory';
 import { fillChannelCache } from './fill-channel-cache';
 
 const DIRECTORY_KEY = 'channelDirectory';
+/** Invalidating this query also renews the directory. */
+export const FILL_KEY = 'channelCacheFill';
 // Every logo in a list of recordings observes the directory; a new row must not reread it.
 const DIRECTORY_STALE_TIME_MS = 60_000;
+const FILL_STALE_TIME_MS = 5 * 60_000;
+const FILL_PUBLISH_INTERVAL_MS = 2000;
 
 /** The playable channels of all cached bouquets; undefined while they are read. */
 export function useChannelDirectory(receiverId: string | null): BouquetChannel[] | undefined {
@@ -30,18 +35,19 @@ export function useChannelCacheFill(receiverId: string): ReceiverQueryResult<nul
   const database = useDatabase();
   const queryClient = useQueryClient();
 
+  async function fillCache(client: ReceiverClient, signal: AbortSignal): Promise<null> {
+    const publishDirectory = (): Promise<void> =>
+      queryClient.invalidateQueries({ queryKey: getReceiverQueryKey(receiverId, DIRECTORY_KEY) });
+    const interval = setInterval(publishDirectory, FILL_PUBLISH_INTERVAL_MS);
+    await fillChannelCache({ database, receiverId, client, signal }).finally(() => {
+      clearInterval(interval);
+      return publishDirectory();
+    });
+    return null;
+  }
+
   return useCachedReceiverQuery(
-    {
-      key: ['channelCacheFill'],
-      fetchData: (client, signal) =>
-        fillChannelCache({ database, receiverId, client, signal })
-          .then(() => null)
-          .finally(() =>
-            queryClient.invalidateQueries({
-              queryKey: getReceiverQueryKey(receiverId, DIRECTORY_KEY),
-            }),
-          ),
-    },
+    { key: [FILL_KEY], fetchData: fillCache, staleTimeMs: FILL_STALE_TIME_MS },
     receiverId,
   );
 }

@@ -1,0 +1,15 @@
+import type { search as english } from '../en/search';
+
+export const search: typeof english = {
+  field: 'Suche',
+  placeholder: 'Sender, Nummer oder Titel',
+  clear: 'Suche löschen',
+  channels: { tv: 'Sender', radio: 'Sender' },
+  programmes: 'Sendungen',
+  idle: 'Sender und Aufnahmen suchen',
+  idleHint: 'Gib einen Namen, eine Sendernummer oder den Titel einer Sendung ein.',
+  empty: 'Nichts gefunden für „%{query}“',
+  emptyHint: 'Prüfe die Schreibweise oder versuche es mit weniger Wörtern.',
+  moreResults: 'Es gibt weitere Treffer. Tippe weiter, um sie einzugrenzen.',
+  savedOnly: 'Die Suche nutzt nur gespeicherte Listen',
+};
