@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { getRecordingKey } from '@/enigma2/recording-paths';
+import { useSavedPositions } from '@/features/now-playing/saved-positions';
+import { translate } from '@/locales/translate';
+import { isResumable } from '@/playback/resume-position';
+import { spacing } from '@/theme/metrics';
+
+import { ContinueWatchingCard } from './continue-watching-card';
+import { useCachedRecordings } from './use-cached-recordings';
+
+const MAX_CARD_COUNT = 10;
+
+/** The started recordings of every directory, most recently watched first. */
+export function ContinueWatching({ receiverId }: { receiverId: string }): ReactElement | null {
+  const recordings = useCachedRecordings(receiverId) ?? [];
+  const recordingsByKey = new Map(
+    recordings.map((recording) => [getRecordingKey(receiverId, recording.filePath), recording]),
+  );
+  const entries = [...useSavedPositions().values()]
+    .filter(isResumable)
+    .flatMap((position) => {
+      const recording = recordingsByKey.get(position.sourceId);
+      return recording ? [{ recording, position }] : [];
+    })
+    .slice(0, MAX_CARD_COUNT);
+  if (entries.length === 0) return null;
+
+  return (
+    <View style={styles.section}>
+      <AppText role="heading" variant="headingMedium" style={styles.heading}>
+        {translate('recordings.continueWatching')}
+      </AppText>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.cards}
+      >
+        {entries.map((entry) => (
+          <ContinueWatchingCard key={entry.position.sourceId} receiverId={receiverId} {...entry} />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.md, paddingBottom: spacing.md },
+  heading: { paddingHorizontal: spacing.xs },
+  strip: { marginHorizontal: -spacing.md },
+  cards: { gap: 10, paddingHorizontal: spacing.md },
+});

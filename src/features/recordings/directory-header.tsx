@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import type { RecordingDirectory, RecordingListing } from '@/enigma2/types';
+import { translate } from '@/locales/translate';
+import { spacing } from '@/theme/metrics';
+
+import { Breadcrumb } from './breadcrumb';
+import { DirectoryChip } from './directory-chip';
+import type { DirectoryNavigation } from './use-directory-navigation';
+
+interface DirectoryHeaderProps {
+  navigation: DirectoryNavigation;
+  locations: RecordingDirectory[];
+  /** Null until the directory has loaded. */
+  listing: RecordingListing | null;
+}
+
+/** The breadcrumb, then the subdirectories and, at the top of a location, the other locations. */
+export function DirectoryHeader({
+  navigation,
+  locations,
+  listing,
+}: DirectoryHeaderProps): ReactElement {
+  const { current, ancestors } = navigation;
+  const subdirectories = [...(listing?.directories ?? [])].sort((left, right) =>
+    left.name.localeCompare(right.name),
+  );
+  const otherLocations =
+    ancestors.length > 0 ? [] : locations.filter(({ path }) => path !== current.path);
+
+  return (
+    <View>
+      <View style={styles.line}>
+        <Breadcrumb
+          ancestors={ancestors}
+          current={current}
+          onAncestorPress={navigation.openAncestor}
+        />
+        {listing && listing.recordings.length > 0 && (
+          <AppText variant="detailText" color="textSecondary">
+            {translate('recordings.count', { count: listing.recordings.length })}
+          </AppText>
+        )}
+      </View>
+      {subdirectories.length + otherLocations.length > 0 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.strip}
+          contentContainerStyle={styles.chips}
+        >
+          {subdirectories.map((directory) => (
+            <DirectoryChip
+              key={directory.path}
+              name={directory.name}
+              icon="folder"
+              onPress={() => navigation.openSubdirectory(directory)}
+            />
+          ))}
+          {otherLocations.map((location) => (
+            <DirectoryChip
+              key={location.path}
+              name={location.name}
+              icon="server"
+              onPress={() => navigation.openLocation(location)}
+            />
+          ))}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
+  strip: { marginHorizontal: -spacing.md, marginBottom: 10 },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.md },
+});

@@ -1,0 +1,21 @@
+import type { recordings as english } from '../en/recordings';
+
+export const recordings: typeof english = {
+  continueWatching: 'Weiterschauen',
+  continue: '%{title} fortsetzen',
+  count: { one: '1 Aufnahme', other: '%{count} Aufnahmen' },
+  drives: { hdd: 'Festplatte', usb: 'USB-Laufwerk' },
+  openFolder: '%{name} öffnen',
+  options: 'Mehr zu %{title}',
+  watched: '%{percent} % gesehen',
+  play: 'Abspielen',
+  download: 'Herunterladen',
+  needsPremium: 'Mit Premium',
+  sort: 'Aufnahmen sortieren',
+  sortOrders: { date: 'Neueste zuerst', title: 'Nach Titel', size: 'Größte zuerst' },
+  empty: 'Keine Aufnahmen in diesem Ordner',
+  emptyHint: 'Nimm eine Sendung aus dem Programm auf, dann erscheint sie hier.',
+  noLocations: 'Kein Aufnahmeordner',
+  noLocationsHint:
+    'Schließe eine Festplatte an deinen Receiver an und wähle sie für Aufnahmen aus.',
+};

@@ -1,0 +1,18 @@
+export const recordings = {
+  continueWatching: 'Continue watching',
+  continue: 'Continue %{title}',
+  count: { one: '1 recording', other: '%{count} recordings' },
+  drives: { hdd: 'Hard disk', usb: 'USB drive' },
+  openFolder: 'Open %{name}',
+  options: 'More about %{title}',
+  watched: '%{percent}% watched',
+  play: 'Play',
+  download: 'Download',
+  needsPremium: 'With Premium',
+  sort: 'Sort recordings',
+  sortOrders: { date: 'Newest first', title: 'By title', size: 'Largest first' },
+  empty: 'No recordings in this folder',
+  emptyHint: 'Record a programme from the guide, and it will appear in Movies.',
+  noLocations: 'No recording folder',
+  noLocationsHint: 'Connect a disk to your receiver and choose it for recordings.',
+};
