@@ -5,3 +5,11 @@ export function waitForRecentChannel(app: PreviewApp, name: string): Promise<voi
   const label = app.translate('channels.playAgain', { name });
   return app.page.getByLabel(label).waitFor({ state: 'attached' });
 }
+
+export function openSearch(app: PreviewApp): Promise<void> {
+  return app.getControl('button', 'channels.search').click();
+}
+
+export function typeQuery(app: PreviewApp, query: string): Promise<void> {
+  return app.getControl('searchbox', 'search.field').fill(query);
+}
