@@ -5,7 +5,7 @@ it.each([
     'live',
     { serviceId: 20 },
     {},
-    ['--network-caching=250', '--stats', '--demux=ts', '--program=20'],
+    ['--network-caching=280', '--stats', '--demux=ts', '--program=20'],
   ],
   ['live', { isRemote: true }, {}, ['--network-caching=1500', '--stats']],
   ['live', { isRemote: true }, { hasStalled: true }, ['--network-caching=3000', '--stats']],

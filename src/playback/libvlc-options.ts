@@ -2,7 +2,7 @@ import { parseLanguage } from './languages';
 import type { MediaLocation, PlaybackMode } from './playback-source';
 
 // Caching delays the first moving picture one to one. docs/playback.md has the reason for each value.
-const LIVE_CACHING_MS = { home: 250, away: 1500 };
+const LIVE_CACHING_MS = { home: 280, away: 1500 };
 const LIVE_CACHING_AFTER_STALL_MS = { home: 1500, away: 3000 };
 const MOVIE_CACHING_MS = { home: 1000, away: 3000 };
 const FILE_CACHING_MS = 300;

@@ -258,7 +258,7 @@ describe('a stall', () => {
     session.load(SPORT);
     await settleEffects();
 
-    expect(engine.requests[1].libVlcOptions).toEqual(['--network-caching=250', '--stats']);
+    expect(engine.requests[1].libVlcOptions).toEqual(['--network-caching=280', '--stats']);
   });
 });
 

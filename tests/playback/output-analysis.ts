@@ -12,7 +12,10 @@ import { decodeTimecodeSec } from '../../dev/media/timecode';
 import { waitUntil } from '../support/playback/wait-until';
 
 const GREEN_CHANNEL_OFFSET = 1;
+const MAX_FRAME_STEP_SEC = 0.35;
 const MIN_SUBTITLE_LUMA = 160;
+// Subtitles appear below this share of the picture's height.
+const SUBTITLE_AREA_TOP = 0.625;
 // The tones of the clips are multiples of this step.
 const TONE_STEP_HZ = 125;
 
@@ -23,20 +26,27 @@ function getLuma({ pixels }: VideoFrame, x: number, y: number): number {
 }
 
 /** The time that a frame of the Test Card recording shows. */
-export function readTimecodeSec(frame: VideoFrame): number {
+function readTimecodeSec(frame: VideoFrame): number {
   return decodeTimecodeSec((x, y) => getLuma(frame, x, y));
 }
 
-/** Waits for the first frame of the Test Card that shows at least `minSec`, and returns its time. */
+/**
+ * Waits for the first frame of the Test Card that shows at least `minSec`, and returns its time.
+ * Between a seek and the next keyframe, frames show random times, which no later frame continues.
+ */
 export async function waitForTimecodeSec(output: OutputRecorder, minSec: number): Promise<number> {
-  const isLateEnough = (frame: VideoFrame): boolean => readTimecodeSec(frame) >= minSec;
-  return readTimecodeSec(await waitUntil(() => output.frames.find(isLateEnough)));
+  function isExpectedFrame(frame: VideoFrame, index: number): boolean {
+    const nextFrame = output.frames[index + 1];
+    const stepSec = nextFrame ? readTimecodeSec(nextFrame) - readTimecodeSec(frame) : 0;
+    return readTimecodeSec(frame) >= minSec && stepSec > 0 && stepSec <= MAX_FRAME_STEP_SEC;
+  }
+  return readTimecodeSec(await waitUntil(() => output.frames.find(isExpectedFrame)));
 }
 
 /** The bottom half of the Test Card is dark, except for subtitles. */
 export function hasSubtitle({ pixels }: VideoFrame): boolean {
   return pixels
-    .subarray(pixels.length * 0.625)
+    .subarray(pixels.length * SUBTITLE_AREA_TOP)
     .some(
       (value, index) =>
         index % BYTES_PER_PIXEL === GREEN_CHANNEL_OFFSET && value > MIN_SUBTITLE_LUMA,
