@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { useState, type ReactElement, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { translate } from '@/locales/translate';
 import { radii, spacing } from '@/theme/metrics';
@@ -16,16 +16,12 @@ interface FormFieldProps extends Omit<TextInputProps, 'style'> {
   hint?: string;
   /** Replaces `hint`. */
   error?: string;
-  trailing?: ReactNode;
-  containerStyle?: StyleProp<ViewStyle>;
 }
 
 export function FormField({
   label,
   hint,
   error,
-  trailing,
-  containerStyle,
   secureTextEntry = false,
   onFocus,
   onBlur,
@@ -38,7 +34,7 @@ export function FormField({
   const note = error ?? hint;
 
   return (
-    <View style={[styles.field, containerStyle]}>
+    <View style={styles.field}>
       <AppText variant="groupLabel" color="textSecondary" style={styles.caption}>
         {label}
       </AppText>
@@ -74,7 +70,6 @@ export function FormField({
             onPress={() => setIsRevealed(!isRevealed)}
           />
         )}
-        {trailing}
       </View>
       {note ? (
         <AppText

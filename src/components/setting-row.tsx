@@ -19,7 +19,7 @@ export interface SettingRowProps extends Pick<
   detail?: string;
   detailColor?: ColorToken;
   value?: string;
-  /** Replaces `value` and the chevron. */
+  /** Replaces the chevron. */
   trailing?: ReactNode;
   onPress?: () => void;
   isBusy?: boolean;
@@ -39,25 +39,24 @@ export function SettingRow({
   const styles = useStyles();
   const { colors } = useTheme();
 
-  const accessory = trailing ?? (
-    <>
-      {value ? (
-        <AppText color="linkText" weight="500" align="right" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
-      {onPress && <Icon name="chevron-forward" size={16} color="textSecondary" />}
-    </>
-  );
+  const accessory =
+    trailing ?? (onPress && <Icon name="chevron-forward" size={16} color="textSecondary" />);
   const content = (
     <>
       {icon && <Icon name={icon} color="textSecondary" />}
       <View style={styles.body}>
-        <View style={styles.texts}>
-          <AppText variant="rowTitle">{title}</AppText>
-          {detail ? (
-            <AppText aria-live="polite" variant="detailText" color={detailColor}>
-              {detail}
+        <View style={styles.line}>
+          <View style={styles.texts}>
+            <AppText variant="rowTitle">{title}</AppText>
+            {detail ? (
+              <AppText aria-live="polite" variant="detailText" color={detailColor}>
+                {detail}
+              </AppText>
+            ) : null}
+          </View>
+          {value ? (
+            <AppText color="linkText" weight="500" style={styles.value}>
+              {value}
             </AppText>
           ) : null}
         </View>
@@ -102,6 +101,16 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.separatorLine,
   },
-  texts: { flex: 1, paddingVertical: 11, paddingRight: spacing.xs },
-  value: { maxWidth: '45%', fontSize: 14.5 },
+  // The value moves below the title when both do not fit, as with large text.
+  line: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingVertical: 11,
+  },
+  texts: { maxWidth: '100%' },
+  value: { maxWidth: '100%', fontSize: 14.5 },
 }));

@@ -11,16 +11,10 @@ import { navigateBack } from './navigate-back';
 interface StackHeaderProps {
   title: string;
   isModal?: boolean;
-  onBack?: () => void;
   trailing?: ReactNode;
 }
 
-export function StackHeader({
-  title,
-  isModal = false,
-  onBack,
-  trailing,
-}: StackHeaderProps): ReactElement {
+export function StackHeader({ title, isModal = false, trailing }: StackHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       <View style={styles.side}>
@@ -29,7 +23,7 @@ export function StackHeader({
           icon={isModal ? 'chevron-down' : 'chevron-back'}
           iconSize={24}
           label={translate(isModal ? 'common.close' : 'common.back')}
-          onPress={onBack ?? navigateBack}
+          onPress={navigateBack}
         />
       </View>
       <AppText

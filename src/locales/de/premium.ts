@@ -6,7 +6,7 @@ export const premium: typeof english = {
   benefits: {
     download: { title: 'Jede Aufnahme laden', detail: 'Direkt vom Receiver, in voller Qualität' },
     offline: { title: 'Offline ansehen', detail: 'Im Zug, im Flugzeug, im Urlaub' },
-    keep: { title: 'Bleibt bei dir', detail: 'Downloads laufen auch, wenn Premium endet' },
+    keep: { title: 'Bleibt bei dir', detail: 'Downloads laufen auch ohne Premium' },
   },
   productName: 'Sidetuner Premium',
   offlineDownloads: 'Offline-Downloads',
