@@ -1,0 +1,123 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+
+import { TintGradient } from '@/components/tint-gradient';
+import { Touchable } from '@/components/touchable';
+import type { Channel, EpgEvent } from '@/enigma2/types';
+import type { ActiveTimer } from '@/features/timers/event-timer';
+import { TimerIcon } from '@/features/timers/timer-icon';
+import { withOpacity } from '@/theme/colors';
+import { radii } from '@/theme/metrics';
+import { useTheme } from '@/theme/theme-provider';
+import { createThemedStyles } from '@/theme/themed-styles';
+import { getChannelTint } from '@/theme/tints';
+
+import type { GuideCell } from '../guide-cells';
+import { CellContent } from './cell-content';
+import { getCellLabel } from './describe-cell';
+import { MIN_TEXT_CELL_WIDTH } from './grid-metrics';
+
+// A narrower remainder slides under the logos instead of shrinking further.
+const MIN_PINNED_WIDTH = 64;
+const TINT_OPACITY = 0.6;
+
+export interface GuideSelection {
+  channel: Channel;
+  event: EpgEvent | null;
+}
+
+interface GridCellProps {
+  channel: Channel;
+  cell: GuideCell;
+  x: number;
+  width: number;
+  /** From the cell's start to now; null unless its event is running. */
+  elapsedWidth: number | null;
+  timer: ActiveTimer | undefined;
+  isSelected: boolean;
+  scrollX: SharedValue<number>;
+  onSelect: (selection: GuideSelection) => void;
+}
+
+export function GridCell({
+  channel,
+  cell,
+  x,
+  width,
+  elapsedWidth,
+  timer,
+  isSelected,
+  scrollX,
+  onSelect,
+}: GridCellProps): ReactElement {
+  const styles = useStyles();
+  const { scheme } = useTheme();
+  const isCurrent = elapsedWidth !== null;
+  const tint = getChannelTint(channel.name);
+  // Follows the viewport's left edge. A transform would clip the title instead of truncating it.
+  const frameStyle = useAnimatedStyle(() => {
+    const inset = clamp(scrollX.get() - x, 0, Math.max(0, width - MIN_PINNED_WIDTH));
+    return { left: x + inset, width: width - inset };
+  });
+
+  return (
+    <Animated.View style={[styles.frame, frameStyle]}>
+      <Touchable
+        aria-label={getCellLabel(cell, channel.name, isCurrent, timer)}
+        aria-selected={isSelected}
+        disabled={cell.status !== 'ready'}
+        onPress={() => onSelect({ channel, event: cell.event })}
+        style={[styles.cell, isCurrent && styles.currentCell]}
+      >
+        {isCurrent && scheme === 'dark' && (
+          <TintGradient
+            tint={withOpacity(tint, TINT_OPACITY)}
+            fadeTo={withOpacity(tint, 0)}
+            direction="horizontal"
+            style={styles.tint}
+          />
+        )}
+        {width >= MIN_TEXT_CELL_WIDTH ? (
+          <CellContent cell={cell} timer={timer} isCurrent={isCurrent} />
+        ) : (
+          timer && (
+            <View style={styles.timerMark}>
+              <TimerIcon timer={timer} />
+            </View>
+          )
+        )}
+        {isCurrent && <View style={[styles.underline, { right: width - elapsedWidth }]} />}
+        {isSelected && <View style={styles.outline} />}
+      </Touchable>
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: { position: 'absolute', top: 0, bottom: 0 },
+  cell: {
+    flex: 1,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.cell,
+    backgroundColor: colors.surfaceLow,
+  },
+  currentCell: { backgroundColor: colors.surfaceHigh },
+  tint: { position: 'absolute', top: 0, bottom: 0, left: 0, width: '100%', maxWidth: 180 },
+  timerMark: { alignSelf: 'center' },
+  underline: {
+    position: 'absolute',
+    bottom: 0,
+    left: 0,
+    height: 2,
+    backgroundColor: colors.actionFill,
+  },
+  outline: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 2,
+    borderRadius: radii.cell,
+    borderColor: colors.textPrimary,
+  },
+}));
