@@ -88,7 +88,9 @@ export function createNowPlayingStore(
     play(item, startPositionMs) {
       const keepsStream = item.kind === 'channel' && isStreaming(item);
       updateState({ item, previousChannel: getPreviousChannel(item), resumePositionMs: null });
-      if (!keepsStream) session.load({ ...createSource(item), startPositionMs });
+      if (keepsStream) return;
+      updateState({ usesHls: false });
+      session.load({ ...createSource(item), startPositionMs });
     },
     offerResume(item, resumePositionMs) {
       void session.stop();

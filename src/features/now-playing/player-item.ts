@@ -33,11 +33,15 @@ export interface FileItem {
 export type SeekableItem = RecordingItem | DownloadItem | FileItem;
 export type PlayerItem = ChannelItem | SeekableItem;
 
+export function getChannelKey(receiverId: string, serviceKey: string): string {
+  return `channel:${receiverId}:${serviceKey}`;
+}
+
 /** Identifies the item in the playback session and in saved positions. */
 export function getItemKey(item: PlayerItem): string {
   switch (item.kind) {
     case 'channel':
-      return `channel:${item.receiverId}:${item.channel.serviceKey}`;
+      return getChannelKey(item.receiverId, item.channel.serviceKey);
     case 'recording':
       return getRecordingKey(item.receiverId, item.recording.filePath);
     case 'download':
@@ -51,6 +55,10 @@ export function getItemKey(item: PlayerItem): string {
 /** The receiver that streams the item; null for files on this device. */
 export function getItemReceiverId(item: PlayerItem | null): string | null {
   return item && 'receiverId' in item ? item.receiverId : null;
+}
+
+export function isAudioFileItem(item: PlayerItem): boolean {
+  return item.kind === 'file' && (item.file.mimeType?.startsWith('audio/') ?? false);
 }
 
 export function isRadioItem(item: PlayerItem | null): boolean {

@@ -19,14 +19,14 @@ export function PlayerPaneLayout({ children }: { children: ReactNode }): ReactNo
   const { store } = useNowPlayingRuntime();
   const frame = usePaneFrame();
   const reservesPane = useIsFocused() && frame !== null;
-  const isPaneEmpty = useNowPlaying((state) => getPlayerPlacement(state) !== 'pane');
+  const placement = useNowPlaying(getPlayerPlacement);
 
   useEffect(() => (reservesPane ? store.registerPane() : undefined), [reservesPane, store]);
 
   return (
     <View style={styles.screen}>
       <View style={[styles.list, frame && { width: frame.x }]}>{children}</View>
-      {frame && isPaneEmpty && (
+      {frame && placement !== 'pane' && (
         <View
           style={[
             styles.emptyPane,
@@ -35,7 +35,7 @@ export function PlayerPaneLayout({ children }: { children: ReactNode }): ReactNo
         >
           <Icon name="play-circle-outline" size={64} color="textTertiary" />
           <AppText variant="headingMedium" align="center">
-            {translate('player.pane.emptyTitle')}
+            {translate(placement === 'none' ? 'player.pane.emptyTitle' : 'player.pane.windowTitle')}
           </AppText>
           <AppText color="textSecondary" align="center">
             {translate('player.pane.emptyMessage')}

@@ -4,6 +4,7 @@ import type { PlaybackState } from '@/playback/playback-state';
 
 import { useNowPlayingRuntime } from './now-playing-context';
 import { isMiniPlayerActive, type NowPlayingState } from './now-playing-state';
+import { getChannelKey } from './player-item';
 
 export const MINI_PLAYER_HEIGHT = 60;
 export const MINI_PLAYER_MARGIN = 8;
@@ -21,12 +22,8 @@ export function usePlaybackState<Value>(select: (state: PlaybackState) => Value)
 }
 
 export function useIsChannelPlaying(receiverId: string, serviceKey: string): boolean {
-  return useNowPlaying(
-    ({ item }) =>
-      item?.kind === 'channel' &&
-      item.receiverId === receiverId &&
-      item.channel.serviceKey === serviceKey,
-  );
+  const channelKey = getChannelKey(receiverId, serviceKey);
+  return usePlaybackState(({ sourceId, status }) => sourceId === channelKey && status !== 'failed');
 }
 
 /** The reference of the channel that the app streams from this receiver, if any. */

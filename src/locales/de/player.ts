@@ -81,7 +81,6 @@ export const player: typeof english = {
   window: {
     deniedTitle: 'Bild-in-Bild ist ausgeschaltet',
     deniedMessage: 'Erlaube Bild-in-Bild für Sidetuner in den Systemeinstellungen.',
-    label: 'Videofenster: %{title}',
     expand: 'Zurück zum Player',
     move: 'In die nächste Ecke verschieben',
     enlarge: 'Vergrößern',
@@ -89,6 +88,7 @@ export const player: typeof english = {
   },
   pane: {
     emptyTitle: 'Gerade läuft nichts',
+    windowTitle: 'Läuft in einem Fenster',
     emptyMessage: 'Wähle etwas aus der Liste, um es hier abzuspielen.',
   },
   failure: {
@@ -100,7 +100,7 @@ export const player: typeof english = {
     noData: 'Der Receiver liefert weder Bild noch Ton.',
     unauthorized: 'Stream-Anmeldung fehlgeschlagen',
     unauthorizedDetail:
-      'Schalte die Stream-Anmeldung für diesen Receiver ein und prüfe Benutzername und Passwort.',
+      'Schalte „Stream-Anmeldung verwenden“ für diesen Receiver ein und prüfe Benutzername und Passwort.',
     loginRefused: 'Die Anmeldung wurde abgelehnt',
     loginRefusedDetail: 'Prüfe Benutzername und Passwort des Receivers.',
     providerRefused: 'Der Anbieter dieses Senders hat den Stream abgelehnt',

@@ -79,7 +79,6 @@ export const player = {
   window: {
     deniedTitle: 'Picture-in-picture is turned off',
     deniedMessage: 'Allow picture-in-picture for Sidetuner in the system settings.',
-    label: 'Video window: %{title}',
     expand: 'Return to the player',
     move: 'Move to the next corner',
     enlarge: 'Make larger',
@@ -87,6 +86,7 @@ export const player = {
   },
   pane: {
     emptyTitle: 'Nothing is playing',
+    windowTitle: 'Playing in a window',
     emptyMessage: 'Choose something from the list to play it here.',
   },
   failure: {

@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/icon';
 import { ChannelLogo, ChannelNameLogo } from '@/features/channels/channel-logo';
-import { getItemReceiverId } from '@/features/now-playing/player-item';
+import { getItemReceiverId, isAudioFileItem } from '@/features/now-playing/player-item';
 import { useActiveReceiverId } from '@/features/receivers/use-receivers';
 
 import { usePlayerContent } from './player-content';
@@ -27,10 +27,9 @@ export function ItemLogo({ width, hasTile = false, style }: ItemLogoProps): Reac
     return <ChannelLogo receiverId={item.receiverId} channel={item.channel} {...logoProps} />;
   }
   if (item.kind === 'file') {
-    const isAudio = item.file.mimeType?.startsWith('audio/');
     return (
       <View style={[styles.fileIcon, frameStyle]}>
-        <Icon name={isAudio ? 'musical-notes' : 'film'} size={width * 0.4} />
+        <Icon name={isAudioFileItem(item) ? 'musical-notes' : 'film'} size={width * 0.4} />
       </View>
     );
   }

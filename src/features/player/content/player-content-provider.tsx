@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { useNow } from '@/components/use-now';
+import { joinDescriptions } from '@/enigma2/join-descriptions';
 import { getRemoteNumber } from '@/features/channels/bouquet-channel';
 import { useChannelSchedule } from '@/features/channels/use-channel-schedule';
 import type { ChannelItem, PlayerItem, SeekableItem } from '@/features/now-playing/player-item';
 import { formatDay } from '@/locales/format-date';
+import { joinDetails } from '@/locales/join-details';
 import { translate } from '@/locales/translate';
 import { getChannelTint } from '@/theme/tints';
 
@@ -41,7 +43,7 @@ function ChannelContentProvider({ item, children }: ProviderProps<ChannelItem>):
     item,
     title: now?.title ?? channel.name,
     subtitle: now ? channel.name : null,
-    description: now ? getDescription(now) : '',
+    description: now ? now.shortDescription || now.longDescription : '',
     tint: getChannelTint(channel.name),
     live: { item, channelNumber, event: now, upcomingEvents: upcoming, nowMs, zap },
   };
@@ -59,10 +61,6 @@ function SeekableContentProvider({ item, children }: ProviderProps<SeekableItem>
   return <PlayerContentContext value={content}>{children}</PlayerContentContext>;
 }
 
-function getDescription(source: { shortDescription: string; longDescription: string }): string {
-  return source.shortDescription || source.longDescription;
-}
-
 function describeSeekableItem(
   item: SeekableItem,
   nowMs: number,
@@ -76,8 +74,8 @@ function describeSeekableItem(
   const day = startedAtMs === null ? null : formatDay(startedAtMs, nowMs);
   return {
     title,
-    subtitle: [channelName, day].filter(Boolean).join(' · ') || null,
-    description: item.kind === 'recording' ? getDescription(item.recording) : '',
+    subtitle: joinDetails(channelName, day) || null,
+    description: item.kind === 'recording' ? joinDescriptions(item.recording) : '',
     tint: getChannelTint(channelName ?? title),
   };
 }

@@ -37,7 +37,7 @@ export function SeekStepButton({
         variant="captionText"
         weight="700"
         allowFontScaling={false}
-        style={{ fontSize: size * 0.22, marginTop: size * 0.02 }}
+        style={{ fontSize: size * 0.22, marginTop: size * 0.08 }}
       >
         {stepSec}
       </AppText>

@@ -68,17 +68,22 @@ export function useLevelGesture(areaWidth: number): LevelGesture {
     .activeOffsetY(AXIS_LOCK_RANGE)
     .failOffsetX(AXIS_LOCK_RANGE)
     .onBegin(({ x }) => {
+      'worklet';
       kind.set(x < areaWidth / 2 ? 'brightness' : 'volume');
       scheduleOnRN(readLevels);
     })
     .onUpdate(({ translationY }) => {
+      'worklet';
       const startLevel = kind.get() === 'volume' ? startVolume.get() : startBrightness.get();
       const previousPercent = Math.round(level.get() * 100);
       level.set(clampRatio(startLevel - translationY / screenHeight));
       const percent = Math.round(level.get() * 100);
       if (percent !== previousPercent || !isDragging) scheduleOnRN(applyLevel, kind.get(), percent);
     })
-    .onFinalize(() => scheduleOnRN(setIsDragging, false));
+    .onFinalize(() => {
+      'worklet';
+      scheduleOnRN(setIsDragging, false);
+    });
 
   return { gesture, level, reading };
 }

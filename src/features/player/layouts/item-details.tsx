@@ -32,13 +32,18 @@ export function ItemDetails({ isWide }: { isWide: boolean }): ReactNode {
         {isWide && <ToolRow style={styles.wideTools} />}
       </View>
       {!isWide && heading}
-      {description !== '' && (
-        <AppText color="textSecondary" numberOfLines={live ? 2 : undefined}>
+      {live && description !== '' && (
+        <AppText color="textSecondary" numberOfLines={2}>
           {description}
         </AppText>
       )}
       <Timeline />
       {!isWide && <ToolRow style={styles.tools} />}
+      {!live && description !== '' && (
+        <AppText color="textSecondary" style={styles.fullDescription}>
+          {description}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -48,5 +53,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   headerText: { flex: 1, gap: 2 },
   tools: { marginTop: 6 },
+  fullDescription: { marginTop: spacing.md },
   wideTools: { width: WIDE_TOOLS_WIDTH },
 });

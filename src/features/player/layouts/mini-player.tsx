@@ -46,7 +46,7 @@ export function MiniPlayer(): ReactNode {
           onPress={expandPlayer}
           style={styles.summary}
         >
-          <ItemLogo width={72} />
+          <ItemLogo width={68} />
           <View style={styles.text}>
             <AppText variant="headingSmall" numberOfLines={1}>
               {hasFailed ? translate('player.status.stopped') : title}
@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingLeft: spacing.xs,
+    paddingLeft: spacing.sm,
   },
   text: { flex: 1 },
 });

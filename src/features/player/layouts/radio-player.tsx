@@ -14,6 +14,7 @@ import { RadioDetails } from './radio-details';
 const ARTWORK_HEIGHT_RATIO = 0.355;
 const MAX_ARTWORK_HEIGHT = 400;
 const MIN_STACKED_HEIGHT = 560;
+const MIN_NEXT_EVENT_HEIGHT = 700;
 const HEADER_SIDE_WIDTH = 88;
 
 interface RadioPlayerProps {
@@ -53,7 +54,7 @@ export function RadioPlayer({ area, style }: RadioPlayerProps): ReactNode {
           style={styles.details}
           contentContainerStyle={styles.detailsContent}
         >
-          <RadioDetails showsNextEvent={!isSideBySide} />
+          <RadioDetails showsNextEvent={area.height >= MIN_NEXT_EVENT_HEIGHT} />
         </ScrollView>
       </View>
     </TintGradient>

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { TintGradient } from '@/components/tint-gradient';
+import { isAudioFileItem } from '@/features/now-playing/player-item';
 import { usePlaybackState } from '@/features/now-playing/use-now-playing';
 import { translate } from '@/locales/translate';
 import { darkColors, fixedColors } from '@/theme/colors';
@@ -23,7 +24,6 @@ interface VideoStatusProps {
 export function VideoStatus({ buttonSize, logoWidth, showsSpinner }: VideoStatusProps): ReactNode {
   const { item, tint, live } = usePlayerContent();
   const status = usePlaybackState((state) => state.status);
-  const isAudioFile = item.kind === 'file' && item.file.mimeType?.startsWith('audio/');
   // A paused live stream is closed, so the engine keeps no frame.
   const hasPicture =
     status === 'playing' || status === 'buffering' || (status === 'paused' && !live);
@@ -31,7 +31,7 @@ export function VideoStatus({ buttonSize, logoWidth, showsSpinner }: VideoStatus
 
   return (
     <View style={styles.layer}>
-      {(!hasPicture || isAudioFile) && (
+      {(!hasPicture || isAudioFileItem(item)) && (
         <TintGradient
           tint={status === 'failed' ? darkColors.surfaceLow : tint}
           fadeTo={fixedColors.black}

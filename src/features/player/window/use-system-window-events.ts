@@ -15,7 +15,9 @@ export function useSystemWindowEvents(): void {
   const { pictureInPicture } = useServices().engines[useActiveEngineName()];
 
   const handleEvent = useEffectEvent((event: PictureInPictureEvent) => {
-    if (!store.getState().item) return;
+    const { item, windowMode } = store.getState();
+    // A window also ends when the user plays something else, which must not stop the new item.
+    if (!item || (event !== 'entered' && windowMode !== 'system')) return;
     switch (event) {
       case 'entered':
         store.setWindowMode('system');

@@ -29,12 +29,16 @@ export function WindowControls({
     .withTestId('window-move-gesture')
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
+      'worklet';
       const { x, y, width } = frame.get();
       frame.set(clampWindowFrame({ x: x + changeX, y: y + changeY, width }, bounds));
     });
   const resizeGesture = Gesture.Pinch()
     .withTestId('window-resize-gesture')
-    .onChange(({ scaleChange }) => frame.set(scaleWindowFrame(frame.get(), scaleChange, bounds)));
+    .onChange(({ scaleChange }) => {
+      'worklet';
+      frame.set(scaleWindowFrame(frame.get(), scaleChange, bounds));
+    });
 
   function runAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
     if (actionName === 'move') frame.set(moveToNextCorner(frame.get(), bounds));
