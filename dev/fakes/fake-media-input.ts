@@ -47,12 +47,14 @@ async function readHttpStream(
   }
 
   const isFile = response.headers['content-length'] !== undefined;
+  // A busy tuner answers with this type and an error text as the body.
+  const expectsTransportStream = response.headers['content-type'] === 'video/mpeg';
   let head = Buffer.alloc(0);
   let isPlayable = false;
   response.on('data', (chunk: Buffer) => {
     if (isPlayable || signal.aborted) return;
     head = Buffer.concat([head, chunk]);
-    isPlayable = head[0] !== SYNC_BYTE || containsClearPesPacket(head);
+    isPlayable = head[0] === SYNC_BYTE ? containsClearPesPacket(head) : !expectsTransportStream;
     if (!isPlayable) return;
     if (isFile) response.pause();
     handlers.onPlayable();

@@ -119,6 +119,17 @@ it('cancels a source whose view has not mounted yet', async () => {
   expect(mockViews).toHaveLength(0);
 });
 
+it('does not replay a stopped source when its view is mounted again', async () => {
+  const { engine, open, stop } = renderEngine();
+  open();
+  await stop();
+  screen.unmount();
+
+  render(<LibVlcView engine={engine} aspectMode="fit" />);
+
+  expect(mockViews).toHaveLength(1);
+});
+
 it('unmounts the view when the native stop is rejected', async () => {
   const { open, stop } = renderEngine();
   const view = open();

@@ -109,6 +109,12 @@ export function createLibVlcEngine(onTimeEvent?: () => void): LibVlcEngine {
     };
   }
 
+  function handleUnmount(): void {
+    // A native view plays its source when it mounts, so a stopped source must not mount again.
+    if (!current) setViewState(null);
+    mounted = null;
+  }
+
   function mountView({ url, libVlcOptions, isMuted }: EngineRequest): void {
     const key = ++lastKey;
     setViewState({
@@ -116,7 +122,7 @@ export function createLibVlcEngine(onTimeEvent?: () => void): LibVlcEngine {
       props: {
         ref(view) {
           if (view) mounted = { key, view };
-          else if (mounted?.key === key) mounted = null;
+          else if (mounted?.key === key) handleUnmount();
         },
         source: url,
         // An empty list equals the native default, and an unchanged prop cancels the new source.
