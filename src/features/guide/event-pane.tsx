@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EventDetails, type EventDetailsProps } from '@/features/timers/event-details';
 import { radii, spacing } from '@/theme/metrics';
@@ -11,10 +10,9 @@ export const EVENT_PANE_WIDTH = 372;
 
 export function EventPane(details: EventDetailsProps): ReactElement {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
 
   return (
-    <View style={[styles.pane, { marginBottom: Math.max(insets.bottom, spacing.md) }]}>
+    <View style={styles.pane}>
       <ScrollView contentContainerStyle={styles.content}>
         <EventDetails {...details} />
       </ScrollView>

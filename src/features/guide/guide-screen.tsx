@@ -17,6 +17,8 @@ import { translate } from '@/locales/translate';
 import { GuideBrowser } from './guide-browser';
 import { useGuideClock } from './use-guide-clock';
 
+const SCREEN_EDGES = ['top', 'right', 'bottom', 'left'] as const;
+
 const parametersSchema = z.object({
   bouquet: z.string().optional().catch(undefined),
   kind: bouquetKindSchema.catch('tv'),
@@ -42,14 +44,14 @@ export function GuideScreen(): ReactElement {
 
   if (receiverId === null || !bouquet || !clock) {
     return (
-      <Screen>
+      <Screen edges={SCREEN_EDGES}>
         <StackHeader title={translate('guide.title')} />
         <BouquetsPlaceholder kind={kind} result={results[kind]} />
       </Screen>
     );
   }
   return (
-    <Screen>
+    <Screen edges={SCREEN_EDGES}>
       <GuideBrowser
         key={clock.timeline.startMs}
         receiverId={receiverId}

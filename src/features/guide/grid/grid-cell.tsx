@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { TintGradient } from '@/components/tint-gradient';
 import { Touchable } from '@/components/touchable';
@@ -18,8 +18,7 @@ import { CellContent } from './cell-content';
 import { getCellLabel } from './describe-cell';
 import { MIN_TEXT_CELL_WIDTH } from './grid-metrics';
 
-// A narrower remainder slides under the logos instead of shrinking further.
-const MIN_PINNED_WIDTH = 64;
+const CORNER_RADIUS = radii.cell;
 const TINT_OPACITY = 0.6;
 
 export interface GuideSelection {
@@ -55,11 +54,16 @@ export function GridCell({
   const { scheme } = useTheme();
   const isCurrent = elapsedWidth !== null;
   const tint = getChannelTint(channel.name);
-  // Follows the viewport's left edge. A transform would clip the title instead of truncating it.
+  // Follows the viewport's left edge until only its corners remain. A transform would clip the
+  // title instead of truncating it.
   const frameStyle = useAnimatedStyle(() => {
-    const inset = clamp(scrollX.get() - x, 0, Math.max(0, width - MIN_PINNED_WIDTH));
+    const hiddenWidth = Math.max(0, scrollX.get() - x);
+    const inset = width - hiddenWidth > CORNER_RADIUS ? hiddenWidth : 0;
     return { left: x + inset, width: width - inset };
   });
+  const contentStyle = useAnimatedStyle(() => ({
+    opacity: x + width - scrollX.get() < MIN_TEXT_CELL_WIDTH ? 0 : 1,
+  }));
 
   return (
     <Animated.View style={[styles.frame, frameStyle]}>
@@ -79,7 +83,9 @@ export function GridCell({
           />
         )}
         {width >= MIN_TEXT_CELL_WIDTH ? (
-          <CellContent cell={cell} timer={timer} isCurrent={isCurrent} />
+          <Animated.View style={contentStyle}>
+            <CellContent cell={cell} timer={timer} isCurrent={isCurrent} />
+          </Animated.View>
         ) : (
           timer && (
             <View style={styles.timerMark}>
@@ -100,7 +106,7 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     justifyContent: 'center',
     overflow: 'hidden',
-    borderRadius: radii.cell,
+    borderRadius: CORNER_RADIUS,
     backgroundColor: colors.surfaceLow,
   },
   currentCell: { backgroundColor: colors.surfaceHigh },
@@ -117,7 +123,7 @@ const useStyles = createThemedStyles((colors) => ({
     position: 'absolute',
     inset: 0,
     borderWidth: 2,
-    borderRadius: radii.cell,
+    borderRadius: CORNER_RADIUS,
     borderColor: colors.textPrimary,
   },
 }));

@@ -1,7 +1,6 @@
 import type { ReactElement, RefObject } from 'react';
 import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Channel } from '@/enigma2/types';
 import type { ReadyResult } from '@/features/receivers/use-cached-receiver-query';
@@ -47,7 +46,6 @@ export function GuideGrid({
   onChannelPress,
 }: GuideGridProps): ReactElement {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const { rowHeight, pointsPerMs } = useGridMetrics();
   const timers = useActiveTimers(receiverId);
@@ -71,7 +69,6 @@ export function GuideGrid({
             progressBackgroundColor={colors.surfaceHigh}
           />
         }
-        contentContainerStyle={{ paddingBottom: insets.bottom }}
       >
         <View style={[styles.columns, { height: channels.length * rowHeight }]}>
           <LogoColumn

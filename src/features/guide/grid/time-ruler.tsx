@@ -14,6 +14,8 @@ import { LOGO_COLUMN_WIDTH, useGridMetrics } from './grid-metrics';
 import type { TimeScroll } from './use-time-scroll';
 
 const MARK_WIDTH = 200;
+// The ruler starts this far above the logos, so that a label at the cells' left edge is whole.
+const LABEL_OVERHANG = 28;
 const CHARACTER_WIDTH = 7;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -82,7 +84,11 @@ export function TimeRuler({ clock, timeScroll }: TimeRulerProps): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  ruler: { marginLeft: LOGO_COLUMN_WIDTH, overflow: 'hidden' },
+  ruler: {
+    marginLeft: LOGO_COLUMN_WIDTH - LABEL_OVERHANG,
+    paddingLeft: LABEL_OVERHANG,
+    overflow: 'hidden',
+  },
   track: { flex: 1 },
   mark: {
     position: 'absolute',
