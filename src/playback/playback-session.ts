@@ -1,6 +1,5 @@
 import { createEffectRunner, type EffectTargets } from './effect-runner';
 import type { PlatformName } from './engine-choice';
-import type { EngineCapabilities } from './playback-engine';
 import type { PlaybackSource } from './playback-source';
 import type { PlaybackProgress, PlaybackState, PreferredLanguages } from './playback-state';
 import { getProgress } from './reducer/position';
@@ -18,7 +17,6 @@ export interface PlaybackSession {
   subscribe(listener: () => void): () => void;
   getProgress(): PlaybackProgress;
   subscribeToProgress(listener: () => void): () => void;
-  getCapabilities(): EngineCapabilities;
   /** Closes the current stream and opens `source`. A later call supersedes a pending one. */
   load(source: PlaybackSource): void;
   /** Changes the quality or the address, keeping the position, a pause and the chosen tracks. */
@@ -85,7 +83,6 @@ export function createPlaybackSession(options: PlaybackSessionOptions): Playback
     subscribe: stateStore.subscribe,
     getProgress: progressStore.getValue,
     subscribeToProgress: progressStore.subscribe,
-    getCapabilities: () => options.engines[state.engineKind].capabilities,
     load: (source) => dispatch({ type: 'load', source }),
     replaceSource: (source) => dispatch({ type: 'replaceSource', source }),
     play: () => dispatch({ type: 'play' }),

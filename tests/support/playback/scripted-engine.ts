@@ -19,7 +19,7 @@ export interface ScriptedEngine extends PlaybackEngine {
   emitTime(positionMs: number, durationMs?: number): void;
 }
 
-export function createScriptedEngine(systemPictureInPicture = false): ScriptedEngine {
+export function createScriptedEngine(): ScriptedEngine {
   const requests: EngineRequest[] = [];
   const listeners: EngineListener[] = [];
   const commands: string[] = [];
@@ -31,7 +31,7 @@ export function createScriptedEngine(systemPictureInPicture = false): ScriptedEn
   }
 
   return {
-    capabilities: { systemPictureInPicture },
+    capabilities: { systemPictureInPicture: false },
     requests,
     commands,
     getOpenUrl: () => openUrl,

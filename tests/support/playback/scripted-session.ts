@@ -19,7 +19,7 @@ export interface ScriptedSession {
 export function createScriptedSession(platform: PlatformName = 'android'): ScriptedSession {
   const engine = createScriptedEngine();
   const standbyEngine = createScriptedEngine();
-  const systemEngine = createScriptedEngine(true);
+  const systemEngine = createScriptedEngine();
   const savedPositions: SavedPosition[] = [];
   const { session, preloader } = createPreloadingSession(
     {
