@@ -11,7 +11,12 @@ const NODE_DIRECTORIES = [
 const NODE_TEST_PATTERN = '\\.node\\.test\\.ts$';
 
 const sharedOptions = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // Metro bundles this source. The CommonJS build that Jest would pick has no worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   modulePathIgnorePatterns: ['<rootDir>/dist/'],
 };
 

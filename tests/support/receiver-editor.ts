@@ -3,9 +3,6 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { FakeReceiver } from '../../dev/receiver/fake-receiver';
 import { createTestApp, type TestApp } from './test-app';
 
-// The preset's mock of the native module returns no UUID.
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
-
 /** Enters each text into the field with that label, and leaves the field. */
 export function fillFields(textsByLabel: Record<string, string>): void {
   for (const [label, text] of Object.entries(textsByLabel)) {

@@ -1,7 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readFileSync, writeFileSync } from 'node:fs';
 
 import { openNodeDatabase } from '../../../dev/fakes/node-database';
+import { findCard } from '../../../tests/support/channel-list';
+import { createAppWithReceiver } from '../../../tests/support/receivers';
 import { createTestApp } from '../../../tests/support/test-app';
 
 const DAMAGED_CONTENT =
@@ -64,4 +66,40 @@ it('offers the channels when a link has no screen', async () => {
   await app.launch('/no-such-screen');
 
   expect(await screen.findByRole('button', { name: 'Show channels' })).toBeOnTheScreen();
+});
+
+describe('a render error', () => {
+  async function launchWithBrokenVideoView() {
+    jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    const setup = await createAppWithReceiver();
+    const { libVlc } = setup.app.services.engines;
+    const WorkingView = libVlc.View;
+    libVlc.View = () => {
+      throw new Error('Native view is missing');
+    };
+    await setup.app.launch();
+    await screen.findByText('Something went wrong');
+    libVlc.View = WorkingView;
+    return setup;
+  }
+
+  afterEach(() => jest.mocked(console.error).mockRestore());
+
+  it('offers to start again', async () => {
+    await launchWithBrokenVideoView();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Start again' }));
+
+    expect(await findCard(/^Aurora One HD, channel 1/)).toBeOnTheScreen();
+  });
+
+  it('is written to the diagnostics log', async () => {
+    const { app } = await launchWithBrokenVideoView();
+
+    await waitFor(async () =>
+      expect(await app.database.all('SELECT message FROM diagnostics_entries')).toContainEqual({
+        message: expect.stringContaining('Native view is missing'),
+      }),
+    );
+  });
 });
