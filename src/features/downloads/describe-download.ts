@@ -2,7 +2,7 @@ import { formatDuration } from '@/locales/format-duration';
 import { formatSize } from '@/locales/format-size';
 import { translate } from '@/locales/translate';
 
-import type { Download } from './download';
+import { getWaitReason, type Download } from './download';
 import type { TransferProgress } from './queue/progress-tracker';
 
 export function joinDetails(details: (string | false | null)[]): string {
@@ -19,10 +19,14 @@ export function formatPercent(download: Download, receivedBytes: number): string
   return translate('downloads.percent', { percent });
 }
 
+/** A pause that ends by itself is shown as waiting. */
+export function getDisplayedState(download: Download): Download['state'] {
+  return getWaitReason(download) ? 'queued' : download.state;
+}
+
 /** The state in a word or two. */
-export function getDownloadLabel({ state, pauseReason }: Download): string {
-  const endsByItself = state === 'paused' && pauseReason !== 'user';
-  return translate(`downloads.states.${endsByItself ? 'queued' : state}`);
+export function getDownloadLabel(download: Download): string {
+  return translate(`downloads.states.${getDisplayedState(download)}`);
 }
 
 /** "1.2 of 3.4 GB", only the size before the first byte, or null while the size is unknown. */

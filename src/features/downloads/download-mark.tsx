@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { IconName } from '@/components/icon';
 import type { ColorToken } from '@/theme/colors';
 
-import { formatPercent, getDownloadLabel } from './describe-download';
+import { formatPercent, getDisplayedState, getDownloadLabel } from './describe-download';
 import type { Download } from './download';
 import { StatusLine } from './status-line';
 import { useDownloadProgress } from './use-downloads';
@@ -23,5 +23,5 @@ export function DownloadMark({ download }: { download: Download }): ReactElement
     download.state === 'downloading'
       ? formatPercent(download, receivedBytes)
       : getDownloadLabel(download);
-  return <StatusLine {...APPEARANCES[download.state]} text={text} />;
+  return <StatusLine {...APPEARANCES[getDisplayedState(download)]} text={text} />;
 }

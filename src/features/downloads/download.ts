@@ -59,6 +59,11 @@ export function parseDownload(json: string): Download | null {
   }
 }
 
+/** The reason of a pause that ends by itself; null in every other state. */
+export function getWaitReason({ pauseReason }: Download): Exclude<PauseReason, 'user'> | null {
+  return pauseReason === 'user' ? null : pauseReason;
+}
+
 /** True when the queue continues the download without the user. */
 export function isPending({ state, pauseReason }: Download): boolean {
   return state !== 'done' && state !== 'failed' && pauseReason !== 'user';

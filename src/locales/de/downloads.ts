@@ -18,8 +18,7 @@ export const downloads: typeof english = {
     done: 'Geladen',
     failed: 'Fehlgeschlagen',
   },
-  pauseReasons: {
-    user: 'Pausiert',
+  waitReasons: {
     noNetwork: 'Wartet auf ein Netz',
     noWifi: 'Wartet auf WLAN',
     unreachable: 'Wartet auf den Receiver',
@@ -61,6 +60,10 @@ export const downloads: typeof english = {
     diskFull: {
       title: 'Der Gerätespeicher ist voll',
       detail: 'Deine anderen Downloads bleiben erhalten. Schaffe Platz und versuche es erneut.',
+    },
+    fileMissing: {
+      title: 'Nicht auf dem Receiver gefunden',
+      detail: 'Die Aufnahme wurde verschoben oder gelöscht, oder ihre Festplatte fehlt.',
     },
     invalidFile: {
       title: 'Die Datei kam unvollständig an',

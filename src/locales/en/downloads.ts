@@ -14,10 +14,9 @@ export const downloads = {
     downloading: 'Downloading',
     paused: 'Paused',
     done: 'Downloaded',
-    failed: 'Download failed',
+    failed: 'Failed',
   },
-  pauseReasons: {
-    user: 'Paused',
+  waitReasons: {
     noNetwork: 'Waiting for a network',
     noWifi: 'Waiting for Wi-Fi',
     unreachable: 'Waiting for the receiver',
@@ -59,6 +58,10 @@ export const downloads = {
     diskFull: {
       title: 'This device’s storage is full',
       detail: 'Your other downloads are kept. Free up space, then retry.',
+    },
+    fileMissing: {
+      title: 'File not found on receiver',
+      detail: 'The recording was moved or deleted, or its disk is not connected.',
     },
     invalidFile: {
       title: 'The file arrived incomplete',

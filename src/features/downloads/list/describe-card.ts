@@ -2,7 +2,7 @@ import { formatDuration } from '@/locales/format-duration';
 import { translate } from '@/locales/translate';
 
 import { describeAmount, getDownloadLabel, joinDetails } from '../describe-download';
-import type { Download } from '../download';
+import { getWaitReason, type Download } from '../download';
 
 /** "Terra Wild HD · 52 min" */
 export function describeRecording({ recording }: Download): string {
@@ -12,14 +12,15 @@ export function describeRecording({ recording }: Download): string {
 
 /** The state as text that changes only with the state, so without the live progress. */
 export function describeState(download: Download, hasReceiver: boolean): string {
-  const { state, pauseReason, failure, receivedBytes } = download;
+  const { state, failure, receivedBytes } = download;
+  const waitReason = getWaitReason(download);
   if (failure) return failure.title;
   if (state === 'downloading') return getDownloadLabel(download);
+  if (waitReason) return translate(`downloads.waitReasons.${waitReason}`);
   const removalNote = !hasReceiver && translate('downloads.receiverRemoved');
   if (state === 'done') return joinDetails([describeAmount(download, 0), removalNote]);
   return joinDetails([
-    pauseReason ? translate(`downloads.pauseReasons.${pauseReason}`) : getDownloadLabel(download),
-    describeAmount(download, receivedBytes),
-    removalNote,
+    getDownloadLabel(download),
+    removalNote || describeAmount(download, receivedBytes),
   ]);
 }

@@ -1,6 +1,6 @@
 import type { IconName } from '@/components/icon';
 
-import type { Download } from '../download';
+import { getWaitReason, type Download } from '../download';
 
 export type DownloadAction = 'play' | 'pause' | 'resume' | 'retry' | 'cancel' | 'delete' | 'menu';
 
@@ -22,7 +22,7 @@ export function getTrailingAction(download: Download, hasReceiver: boolean): Dow
     case 'downloading':
       return 'pause';
     case 'paused':
-      if (download.pauseReason !== 'user') return 'pause';
+      if (getWaitReason(download)) return 'pause';
       return hasReceiver ? 'resume' : 'delete';
     case 'failed':
       return hasReceiver ? 'retry' : 'delete';

@@ -5,8 +5,8 @@ import { AppText } from '@/components/app-text';
 import { ProgressBar } from '@/components/progress-bar';
 import { spacing } from '@/theme/metrics';
 
-import { describeProgress, describeSpeed, getFraction } from '../describe-download';
-import type { Download } from '../download';
+import { describeAmount, describeProgress, describeSpeed, getFraction } from '../describe-download';
+import { getWaitReason, type Download } from '../download';
 import { StatusLine } from '../status-line';
 import { useDownloadProgress } from '../use-downloads';
 import { describeRecording } from './describe-card';
@@ -65,6 +65,11 @@ export function DownloadDetails({ download, stateText }: DownloadDetailsProps): 
               color="textTertiary"
               style={styles.bar}
             />
+          )}
+          {getWaitReason(download) && (
+            <AppText variant="captionText" color="textTertiary" numberOfLines={1}>
+              {describeAmount(download, download.receivedBytes)}
+            </AppText>
           )}
         </>
       );

@@ -78,6 +78,12 @@ describe('a running download', () => {
     expect(screen.getByText('500 kB of 1.0 MB · 50%')).toBeOnTheScreen();
   });
 
+  it('counts in the storage bar', async () => {
+    await launchWithQueue();
+
+    expect(await screen.findByText('1.4 MB downloaded')).toBeOnTheScreen();
+  });
+
   it('pauses and resumes', async () => {
     await launchWithQueue();
 
@@ -93,7 +99,7 @@ describe('a running download', () => {
 
     services.network.setNetworkType('cellular');
 
-    expect(await screen.findByText('Waiting for Wi-Fi · 400 kB of 1.0 MB')).toBeOnTheScreen();
+    expect(await findCard(/^Film, Waiting for Wi-Fi$/)).toHaveTextContent(/400 kB of 1.0 MB/);
   });
 
   it('keeps the screen awake only while the tab is in view', async () => {

@@ -73,7 +73,7 @@ export function DownloadsScreen(): ReactElement {
           <DownloadsPlaceholder />
         ) : (
           <>
-            <StorageBar downloads={downloads} isInView={isInView} />
+            <StorageBar isInView={isInView} />
             <DownloadList downloads={downloads} />
           </>
         )}

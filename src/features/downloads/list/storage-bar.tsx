@@ -9,31 +9,33 @@ import { translate } from '@/locales/translate';
 import { useServices } from '@/services/services-context';
 import { spacing } from '@/theme/metrics';
 
-import { sumBytes, type Download } from '../download';
+import { sumBytes } from '../download';
+import { useDownloads, useDownloadsContext } from '../use-downloads';
 
-const REFRESH_INTERVAL_MS = 5000;
+const REFRESH_INTERVAL_MS = 3000;
 
-interface StorageBarProps {
-  downloads: readonly Download[];
-  isInView: boolean;
-}
-
-export function StorageBar({ downloads, isInView }: StorageBarProps): ReactElement {
+/** Polls instead of following the progress, which rerenders only its own row. */
+export function StorageBar({ isInView }: { isInView: boolean }): ReactElement {
   const { downloadStorage } = useServices();
-  const usedBytes = sumBytes(downloads.map(({ receivedBytes }) => receivedBytes));
-  const { data: freeBytes } = useQuery({
-    queryKey: ['downloads', 'freeSpace', usedBytes],
-    queryFn: () => downloadStorage.getFreeSpaceBytes(),
+  const { queue } = useDownloadsContext();
+  const settledBytes = sumBytes(useDownloads().map(({ receivedBytes }) => receivedBytes));
+  const { data: usage } = useQuery({
+    queryKey: ['downloads', 'storageUsage', settledBytes],
+    queryFn: async () => ({
+      usedBytes: queue.getUsedBytes(),
+      freeBytes: await downloadStorage.getFreeSpaceBytes(),
+    }),
     placeholderData: keepPreviousData,
     enabled: isInView,
     refetchInterval: REFRESH_INTERVAL_MS,
     gcTime: 0,
   });
+  const usedBytes = usage?.usedBytes ?? settledBytes;
 
   return (
     <View style={styles.container}>
       <ProgressBar
-        progress={freeBytes === undefined ? 0 : usedBytes / (usedBytes + freeBytes)}
+        progress={usage ? usedBytes / (usedBytes + usage.freeBytes) : 0}
         height={6}
         color="textPrimary"
       />
@@ -44,9 +46,9 @@ export function StorageBar({ downloads, isInView }: StorageBarProps): ReactEleme
           </AppText>{' '}
           {translate('downloads.storageUsed')}
         </AppText>
-        {freeBytes !== undefined && (
+        {usage && (
           <AppText variant="detailText" color="textSecondary">
-            {translate('downloads.storageFree', { size: formatSize(freeBytes) })}
+            {translate('downloads.storageFree', { size: formatSize(usage.freeBytes) })}
           </AppText>
         )}
       </View>

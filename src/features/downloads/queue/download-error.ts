@@ -3,6 +3,7 @@ import type { PauseReason } from '../download';
 export type DownloadErrorKind =
   | 'notEnoughStorage'
   | 'diskFull'
+  | 'fileMissing'
   /** The transfer completed with another size than the source has, as an error page does. */
   | 'invalidFile'
   /** Without a size, a short file could not be told from a complete one. */

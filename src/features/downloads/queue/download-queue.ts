@@ -30,6 +30,8 @@ export interface DownloadQueue extends Pick<DownloadStore, 'getDownloads' | 'sub
   findByRecordingKey(recordingKey: string): Download | null;
   getProgress(): TransferProgress | null;
   subscribeToProgress(listener: () => void): Unsubscribe;
+  /** Counts the running transfer too. */
+  getUsedBytes(): number;
   enqueue(receiverId: string, recording: Recording): Promise<EnqueueResult>;
   pause(downloadId: string): void;
   /** Also retries a failed download. */
@@ -87,14 +89,18 @@ export function createDownloadQueue(dependencies: QueueDependencies): DownloadQu
       .then(getTotalBytes, () => null);
   }
 
+  function getReceivedBytes({ id, receivedBytes }: Download): number {
+    const progress = tracker.getProgress();
+    return progress?.downloadId === id ? progress.receivedBytes : receivedBytes;
+  }
+
   /** The bytes that the unfinished downloads have yet to write. */
   function getReservedBytes(): number {
-    const progress = tracker.getProgress();
     return sumBytes(
-      store.getDownloads().map(({ id, state, totalBytes, receivedBytes }) => {
-        if (state === 'failed' || totalBytes === null) return 0;
-        return totalBytes - (progress?.downloadId === id ? progress.receivedBytes : receivedBytes);
-      }),
+      store
+        .getDownloads()
+        .filter(({ state }) => state !== 'failed')
+        .map((download) => (download.totalBytes ?? 0) - getReceivedBytes(download)),
     );
   }
 
@@ -136,6 +142,7 @@ export function createDownloadQueue(dependencies: QueueDependencies): DownloadQu
     subscribe: store.subscribe,
     getProgress: tracker.getProgress,
     subscribeToProgress: tracker.subscribe,
+    getUsedBytes: () => sumBytes(store.getDownloads().map(getReceivedBytes)),
     enqueue,
     pause(downloadId) {
       const download = store.findDownload(downloadId);

@@ -19,6 +19,7 @@ export function getErrorStatus(error: unknown): DownloadStatus {
   if (isUnreachableError(error) || isReceiverError(error, 'truncated', 'slowResponse')) {
     return createPausedStatus('unreachable');
   }
+  if (isReceiverError(error, 'fileMissing')) return getFailureStatus('fileMissing');
   if (isReceiverError(error)) return createFailedStatus(describeReceiverError(error));
   return getFailureStatus(error instanceof DownloadError ? error.kind : 'unknown');
 }
