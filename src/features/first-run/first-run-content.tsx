@@ -68,7 +68,7 @@ export function FirstRunContent(): ReactNode {
 
 const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
-  artwork: { flexGrow: 1, minHeight: 140 },
+  artwork: { flexGrow: 1, minHeight: 96 },
   column: {
     width: '100%',
     maxWidth: MAX_OVERLAY_WIDTH,

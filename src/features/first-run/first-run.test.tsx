@@ -94,7 +94,7 @@ describe('discovery', () => {
     act(() => app.services.discovery.denyPermission());
     await screen.findByText('Local network access is off');
 
-    await pressControl('Open settings');
+    await pressControl('Allow');
 
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });

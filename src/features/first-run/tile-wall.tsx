@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/icon';
 import { TintGradient } from '@/components/tint-gradient';
@@ -53,6 +54,7 @@ function Tile({ rowIndex, columnIndex }: { rowIndex: number; columnIndex: number
 export function TileWall(): ReactNode {
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
+  const topInset = useSafeAreaInsets().top;
   const overhang = width * Math.tan((ROTATION_DEGREES * Math.PI) / 180);
   const columnCount = Math.ceil(width / (TILE_WIDTH + TILE_GAP)) + 2;
   const rowCount = Math.ceil((height * 0.7 + overhang) / (TILE_HEIGHT + TILE_GAP));
@@ -71,9 +73,15 @@ export function TileWall(): ReactNode {
         ))}
       </View>
       <LinearGradient
-        colors={[opaque, opaque, clear, clear, opaque]}
-        locations={[0, 0.08, 0.32, 0.58, 0.98]}
+        colors={[clear, opaque]}
+        locations={[0.58, 0.98]}
         style={StyleSheet.absoluteFill}
+      />
+      {/* Keeps the status bar legible. */}
+      <LinearGradient
+        colors={[opaque, clear]}
+        locations={[0.3, 1]}
+        style={[styles.topFade, { height: topInset + TILE_HEIGHT }]}
       />
     </View>
   );
@@ -88,6 +96,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   wall: { position: 'absolute', gap: TILE_GAP, transform: [{ rotate: `-${ROTATION_DEGREES}deg` }] },
+  topFade: { position: 'absolute', top: 0, right: 0, left: 0 },
   row: { flexDirection: 'row', gap: TILE_GAP },
   shiftedRow: { transform: [{ translateX: TILE_WIDTH / 3 }] },
   tile: {

@@ -27,7 +27,8 @@ export const receivers: typeof english = {
     'Passwort und gespeicherte Listen werden von diesem Gerät entfernt. Deine Downloads bleiben erhalten.',
   discovery: {
     title: 'In der Nähe gefunden',
-    permissionDeniedTitle: 'Kein Zugriff auf das lokale Netzwerk',
-    permissionDeniedDetail: 'Sidetuner braucht ihn, um deinen Receiver zu finden und zu erreichen.',
+    allow: 'Erlauben',
+    permissionDeniedTitle: 'Lokales Netzwerk gesperrt',
+    permissionDeniedDetail: 'Sidetuner braucht Zugriff, um deinen Receiver zu erreichen.',
   },
 };

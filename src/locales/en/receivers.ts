@@ -24,6 +24,7 @@ export const receivers = {
     'Its password and saved lists are removed from this device. Your downloads are kept.',
   discovery: {
     title: 'Found nearby',
+    allow: 'Allow',
     permissionDeniedTitle: 'Local network access is off',
     permissionDeniedDetail: 'Sidetuner needs it to find and reach your receiver.',
   },

@@ -33,7 +33,10 @@ export function DiscoveryList({ selectedHost, onSelect }: DiscoveryListProps): R
         icon="wifi-outline"
         title={translate('receivers.discovery.permissionDeniedTitle')}
         detail={translate('receivers.discovery.permissionDeniedDetail')}
-        action={{ label: translate('common.openSettings'), onPress: () => Linking.openSettings() }}
+        action={{
+          label: translate('receivers.discovery.allow'),
+          onPress: () => Linking.openSettings(),
+        }}
       />
     );
   }
