@@ -116,8 +116,9 @@ export function ChannelCard({
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  // With large text the status wraps to its own line instead of displacing the name.
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   nextLine: { marginTop: spacing.xs },
-  flexibleText: { flex: 1 },
+  flexibleText: { flexGrow: 1, flexShrink: 1, flexBasis: 56 },
   progress: { marginTop: spacing.xs, marginBottom: 1 },
 });

@@ -8,7 +8,7 @@ import { readCachedEvents } from '@/features/guide/guide-window-table';
 
 import { getEventKey } from './programme-index';
 
-/** The events that the guide and the channel lists have cached, each once, in start order. */
+/** The events that the guide and the channel lists have cached, each once. */
 export async function readCachedEpg(
   database: SqlExecutor,
   receiverId: string,
@@ -31,6 +31,5 @@ export async function readCachedEpg(
   const eventsByKey = new Map(
     guideEvents.concat(nowNextEvents).map((event) => [getEventKey(event), event]),
   );
-  const events = [...eventsByKey.values()].sort((first, second) => first.startMs - second.startMs);
-  return { events, clockOffsetMs };
+  return { events: [...eventsByKey.values()], clockOffsetMs };
 }

@@ -2,7 +2,12 @@ import type { EpgEvent } from '@/enigma2/types';
 import type { BouquetChannel } from '@/features/channels/bouquet-channel';
 
 import type { ChannelIndex } from './channel-index';
-import { buildSearchIndex, findMatches, MAX_RESULT_COUNT, type SearchIndex } from './search-index';
+import {
+  buildSearchIndex,
+  iterateMatches,
+  MAX_RESULT_COUNT,
+  type SearchIndex,
+} from './search-index';
 
 export interface Programme extends BouquetChannel {
   event: EpgEvent;
@@ -12,7 +17,11 @@ export function getEventKey({ serviceKey, startMs }: EpgEvent): string {
   return `${serviceKey}:${startMs}`;
 }
 
-/** Indexes the `events` on the channels of `channelIndex`; the others cannot be watched. */
+function compareStarts(first: Programme, second: Programme): number {
+  return first.event.startMs - second.event.startMs;
+}
+
+/** Indexes, in start order, the `events` on the channels of `channelIndex`. */
 export function buildProgrammeIndex(
   events: EpgEvent[],
   channelIndex: ChannelIndex,
@@ -21,22 +30,23 @@ export function buildProgrammeIndex(
     const entry = channelIndex.byServiceKey.get(event.serviceKey);
     return entry ? { channel: entry.channel, bouquet: entry.bouquet, event } : [];
   });
-  return buildSearchIndex(programmes, ({ event }) => event.title);
+  return buildSearchIndex(programmes.sort(compareStarts), ({ event }) => event.title);
 }
 
-/** The matches that have not ended at `nowMs`, each once and the earliest first. */
+/** The earliest matches that have not ended, each once. Stops beyond `MAX_RESULT_COUNT`. */
 export function findProgrammes(
   indexes: SearchIndex<Programme>[],
   query: string,
   nowMs: number,
 ): Programme[] {
-  const matches = indexes.flatMap((index) =>
-    findMatches(index, query)
-      .filter(({ event }) => event.endMs > nowMs)
-      .slice(0, MAX_RESULT_COUNT + 1),
-  );
-  const matchesByKey = new Map(matches.map((match) => [getEventKey(match.event), match]));
-  return [...matchesByKey.values()].sort(
-    (first, second) => first.event.startMs - second.event.startMs,
-  );
+  const matchesByKey = new Map<string, Programme>();
+  for (const index of indexes) {
+    let matchCount = 0;
+    for (const { item } of iterateMatches(index, query)) {
+      if (item.event.endMs <= nowMs) continue;
+      matchesByKey.set(getEventKey(item.event), item);
+      if (++matchCount > MAX_RESULT_COUNT) break;
+    }
+  }
+  return [...matchesByKey.values()].sort(compareStarts);
 }

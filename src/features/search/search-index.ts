@@ -36,17 +36,27 @@ export function buildSearchIndex<Item>(
   return items.map((item) => ({ item, text: normalizeText(getText(item)) }));
 }
 
-/** The items whose text contains every word of `query`. Texts that start with it come first. */
-export function findMatches<Item>(index: SearchIndex<Item>, query: string): Item[] {
+/** The entries whose text contains every word of `query`, in index order. */
+export function* iterateMatches<Item>(
+  index: SearchIndex<Item>,
+  query: string,
+): Generator<{ item: Item; isPrefix: boolean }> {
   const [firstWord, ...otherWords] = normalizeText(query).split(/\s+/).filter(Boolean);
-  if (firstWord === undefined) return [];
-
-  const prefixMatches: Item[] = [];
-  const otherMatches: Item[] = [];
+  if (firstWord === undefined) return;
   for (const { item, text } of index) {
     const matchIndex = text.indexOf(firstWord);
-    if (matchIndex === -1 || !containsEveryWord(text, otherWords)) continue;
-    (matchIndex === 0 ? prefixMatches : otherMatches).push(item);
+    if (matchIndex !== -1 && containsEveryWord(text, otherWords)) {
+      yield { item, isPrefix: matchIndex === 0 };
+    }
+  }
+}
+
+/** Every match of `query`. Texts that start with it come first. */
+export function findMatches<Item>(index: SearchIndex<Item>, query: string): Item[] {
+  const prefixMatches: Item[] = [];
+  const otherMatches: Item[] = [];
+  for (const { item, isPrefix } of iterateMatches(index, query)) {
+    (isPrefix ? prefixMatches : otherMatches).push(item);
   }
   return prefixMatches.concat(otherMatches);
 }
