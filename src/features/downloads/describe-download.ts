@@ -1,13 +1,10 @@
 import { formatDuration } from '@/locales/format-duration';
 import { formatSize } from '@/locales/format-size';
+import { joinDetails } from '@/locales/join-details';
 import { translate } from '@/locales/translate';
 
 import { getWaitReason, type Download } from './download';
 import type { TransferProgress } from './queue/progress-tracker';
-
-export function joinDetails(details: (string | false | null)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
 
 /** 0 to 1; 0 while the size is unknown. */
 export function getFraction({ totalBytes }: Download, receivedBytes: number): number {
@@ -41,10 +38,10 @@ export function describeAmount({ totalBytes }: Download, receivedBytes: number):
 
 /** "1.2 of 3.4 GB · 35%" */
 export function describeProgress(download: Download, receivedBytes: number): string {
-  return joinDetails([
+  return joinDetails(
     describeAmount(download, receivedBytes),
     formatPercent(download, receivedBytes),
-  ]);
+  );
 }
 
 /** "11 MB/s · 3 min left" */
@@ -56,10 +53,10 @@ export function describeSpeed(
   if (receivedBytes >= totalBytes) return translate('downloads.verifying');
   if (bytesPerSecond === 0) return translate('downloads.stalled');
   const remainingSec = Math.ceil((totalBytes - receivedBytes) / bytesPerSecond);
-  return joinDetails([
+  return joinDetails(
     translate('downloads.speed', { size: formatSize(bytesPerSecond) }),
     translate('downloads.timeLeft', { duration: formatDuration(remainingSec) }),
-  ]);
+  );
 }
 
 /** The confirmation after the user has asked for a download. */

@@ -9,10 +9,11 @@ import type { PaywallPreview } from '@/features/premium/premium-context';
 import { useRequirePremium } from '@/features/premium/use-require-premium';
 import { formatDuration } from '@/locales/format-duration';
 import { formatSize } from '@/locales/format-size';
+import { joinDetails } from '@/locales/join-details';
 import { translate } from '@/locales/translate';
 import { useServices } from '@/services/services-context';
 
-import { describeQueuedDownload, joinDetails } from './describe-download';
+import { describeQueuedDownload } from './describe-download';
 import type { Download } from './download';
 import { useDownloadsContext } from './use-downloads';
 
@@ -22,10 +23,10 @@ function createPaywallPreview(receiverId: string, recording: Recording): Paywall
   return {
     title,
     channelName,
-    detail: joinDetails([
-      durationSec !== null && formatDuration(durationSec),
-      sizeBytes !== null && formatSize(sizeBytes),
-    ]),
+    detail: joinDetails(
+      durationSec === null ? null : formatDuration(durationSec),
+      sizeBytes === null ? null : formatSize(sizeBytes),
+    ),
     logo: <ChannelNameLogo receiverId={receiverId} name={channelName} isBare />,
   };
 }

@@ -1,13 +1,14 @@
 import { formatDuration } from '@/locales/format-duration';
+import { joinDetails } from '@/locales/join-details';
 import { translate } from '@/locales/translate';
 
-import { describeAmount, getDownloadLabel, joinDetails } from '../describe-download';
+import { describeAmount, getDownloadLabel } from '../describe-download';
 import { getWaitReason, type Download } from '../download';
 
 /** "Terra Wild HD · 52 min" */
 export function describeRecording({ recording }: Download): string {
   const { channelName, durationSec } = recording;
-  return joinDetails([channelName, durationSec !== null && formatDuration(durationSec)]);
+  return joinDetails(channelName, durationSec === null ? null : formatDuration(durationSec));
 }
 
 /** The state as text that changes only with the state, so without the live progress. */
@@ -17,10 +18,10 @@ export function describeState(download: Download, hasReceiver: boolean): string 
   if (failure) return failure.title;
   if (state === 'downloading') return getDownloadLabel(download);
   if (waitReason) return translate(`downloads.waitReasons.${waitReason}`);
-  const removalNote = !hasReceiver && translate('downloads.receiverRemoved');
-  if (state === 'done') return joinDetails([describeAmount(download, 0), removalNote]);
-  return joinDetails([
+  const removalNote = hasReceiver ? null : translate('downloads.receiverRemoved');
+  if (state === 'done') return joinDetails(describeAmount(download, 0), removalNote);
+  return joinDetails(
     getDownloadLabel(download),
-    removalNote || describeAmount(download, receivedBytes),
-  ]);
+    removalNote ?? describeAmount(download, receivedBytes),
+  );
 }
