@@ -1,4 +1,14 @@
-const { expo } = require('../app.json');
+const { name, slug, version, scheme, orientation, userInterfaceStyle, experiments } =
+  require('../app.json').expo;
 
-// Route types come from the root project, which holds src/app.
-module.exports = { ...expo, experiments: { ...expo.experiments, typedRoutes: false } };
+// This project only serves JavaScript. The native settings of app.json, with their paths relative
+// to the root, apply when the root project is built. Route types come from the root project too.
+module.exports = {
+  name,
+  slug,
+  version,
+  scheme,
+  orientation,
+  userInterfaceStyle,
+  experiments: { ...experiments, typedRoutes: false },
+};
