@@ -41,7 +41,7 @@ testFlow('deletes the only receiver by a swipe and returns to the first run', {}
   await app.page.getByRole('button', { name: /Show receivers/ }).click();
 
   await revealRowActions(app, 'Living room');
-  await app.page.getByLabel('Delete', { exact: true }).tap();
+  await app.page.getByLabel('Delete', { exact: true }).click();
   await app.getControl('button', 'common.delete').click();
 
   await app.getControl('heading', 'receivers.addYourReceiver').waitFor();

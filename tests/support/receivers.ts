@@ -8,7 +8,7 @@ import type { SecretStorage } from '@/services/secret-storage';
 import type { FakeReceiver } from '../../dev/receiver/fake-receiver';
 import { createTestApp, startReceiver, type TestApp } from './test-app';
 
-export interface StoredReceiverOptions extends Partial<ReceiverSettings> {
+interface StoredReceiverOptions extends Partial<ReceiverSettings> {
   host: string;
   webPort: number;
   streamPort: number;
@@ -19,7 +19,7 @@ export interface StoredReceiverOptions extends Partial<ReceiverSettings> {
  * Stores a receiver and returns its ID; the first one becomes active. The app loads its receivers
  * once, so call this before rendering it.
  */
-export async function storeReceiver(
+async function storeReceiver(
   { database, secretStorage }: { database: Database; secretStorage: SecretStorage },
   { password, ...settings }: StoredReceiverOptions,
 ): Promise<string> {

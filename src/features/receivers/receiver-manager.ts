@@ -10,7 +10,7 @@ import { createReceiverLink, type ConnectionState, type ReceiverLink } from './r
 import { getReceiverQueryKey, restartReceiverQueries } from './receiver-query-keys';
 import { loadReceiverStore, type ReceiverStore } from './receiver-store';
 
-export interface ReceiverChange {
+interface ReceiverChange {
   receiverId: string;
   settings: ReceiverSettings;
   password: string | null;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { DEFAULT_PORTS } from '../receiver';
 
 /** What a typed host, `host:port` or pasted URL says. Whatever it does not say is absent. */
-export interface HostInput {
+interface HostInput {
   host: string;
   webPort?: string;
   streamPort?: string;

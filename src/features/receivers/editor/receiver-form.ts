@@ -32,7 +32,7 @@ const fieldsSchema = z.object({
   streamAuth: z.boolean(),
 });
 
-export type AddressValues = z.infer<typeof addressFieldsSchema>;
+type AddressValues = z.infer<typeof addressFieldsSchema>;
 export type ReceiverFormValues = z.infer<typeof fieldsSchema>;
 
 export interface ReceiverDraft {

@@ -31,6 +31,9 @@ const TESTED_FIELDS = [
   'away.streamPort',
 ] as const;
 
+/** A mutation's variables hold the password. */
+const FORGET_ON_UNMOUNT = { gcTime: 0 };
+
 export interface EditorActions {
   runTest(): Promise<void>;
   disableStreamEncryption(location: ReceiverLocation): void;
@@ -66,6 +69,7 @@ export function useEditorActions(form: ReceiverForm, storedId: string | null): E
   const [receiverId] = useState(() => storedId ?? randomUUID());
 
   const test = useMutation({
+    ...FORGET_ON_UNMOUNT,
     mutationFn: (values: ReceiverFormValues) =>
       Promise.all(testAddresses(buildDraft(values), createSignal())),
     onSuccess(results) {
@@ -78,6 +82,7 @@ export function useEditorActions(form: ReceiverForm, storedId: string | null): E
   const testResults = (isTestCurrent && test.data) || [];
 
   const save = useMutation({
+    ...FORGET_ON_UNMOUNT,
     async mutationFn(values: ReceiverFormValues) {
       const draft = buildDraft(values);
       const result = await selectDecisiveResult(
