@@ -87,6 +87,9 @@ function classifyError(
     // IPTV hosts redirect routinely, so the redirect is not the cause.
     case 'redirect':
       return 'noData';
+    // iOS holds back the headers until the first byte of the body, which a silent channel never sends.
+    case 'timeout':
+      return 'noData';
     default:
       return status === null ? 'unreachable' : 'httpStatus';
   }

@@ -10,6 +10,8 @@ export interface HttpRequest {
 }
 
 const DEFAULT_TIMEOUT_MS = 10_000;
+/** Lets `readResponse` return the bytes that it has received when the request is aborted. */
+const ABORT_GRACE_MS = 100;
 
 /** Runs `readResponse` within the timeout, then closes the connection if it is still in use. */
 export async function sendRequest<Result>(
@@ -23,7 +25,8 @@ export async function sendRequest<Result>(
   const timer = setTimeout(abortRequest, timeoutMs);
   signal?.addEventListener('abort', abortRequest);
   let response: Response | undefined;
-  try {
+
+  async function fetchResult(): Promise<Result> {
     // expo/fetch defaults to cookies, which let a wrong password pass, and to following
     // redirects, which could carry the credentials to another host.
     response = await fetch(url, {
@@ -32,7 +35,11 @@ export async function sendRequest<Result>(
       redirect: 'manual',
       signal: controller.signal,
     });
-    const result = await readResponse(response);
+    return readResponse(response);
+  }
+
+  try {
+    const result = await rejectAfterAbort(fetchResult(), controller.signal);
     if (signal?.aborted) throw createCancellationError();
     return result;
   } catch (error) {
@@ -51,6 +58,23 @@ export async function sendRequest<Result>(
     signal?.removeEventListener('abort', abortRequest);
     abortRequest();
   }
+}
+
+/** On iOS, a body that fails before its first read never settles, and it ignores the abort. */
+function rejectAfterAbort<Result>(result: Promise<Result>, signal: AbortSignal): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const startTimer = (): void => {
+      timer = setTimeout(() => reject(new Error('The request ignored its abort')), ABORT_GRACE_MS);
+    };
+    signal.addEventListener('abort', startTimer);
+    void result
+      .finally(() => {
+        signal.removeEventListener('abort', startTimer);
+        clearTimeout(timer);
+      })
+      .then(resolve, reject);
+  });
 }
 
 export function createCancellationError(): ReceiverError {
