@@ -14,9 +14,13 @@ export interface AndroidPictureInPicture extends PictureInPicture {
   detectClosedWindow(): void;
 }
 
-/** Closing and expanding send the same native event. Only expanding activates the app afterwards. */
+/**
+ * Closing and expanding both end the mode. Only expanding activates the app afterwards.
+ * expo-pip sends events only for the activity that existed at launch, so the mode is also polled.
+ */
 export function createAndroidPictureInPicture(): AndroidPictureInPicture {
   const events = createEmitter<PictureInPictureEvent>();
+  let isInWindow = false;
   let exitedAtMs: number | null = null;
 
   function finishExit(event: 'expanded' | 'closed'): void {
@@ -24,21 +28,28 @@ export function createAndroidPictureInPicture(): AndroidPictureInPicture {
     events.emit(event);
   }
 
-  function detectExpandedWindow(): void {
+  function handleMode(isInPipMode: boolean): void {
+    if (isInPipMode !== isInWindow) {
+      isInWindow = isInPipMode;
+      exitedAtMs = isInPipMode ? null : Date.now();
+      if (isInPipMode) events.emit('entered');
+    }
     if (exitedAtMs !== null && AppState.currentState === 'active') finishExit('expanded');
   }
 
-  AppState.addEventListener('change', detectExpandedWindow);
-  ExpoPip.addEventListener('onPipModeChange', ({ isInPipMode }) => {
-    exitedAtMs = isInPipMode ? null : Date.now();
-    if (isInPipMode) events.emit('entered');
-    else detectExpandedWindow();
-  });
+  function pollMode(): void {
+    handleMode(ExpoPip.isInPipMode() ?? false);
+  }
+
+  AppState.addEventListener('change', pollMode);
+  ExpoPip.addEventListener('onPipModeChange', ({ isInPipMode }) => handleMode(isInPipMode));
 
   return {
     enter: () => waitForWindow(events.subscribe, async () => ExpoPip.enterPipMode(WINDOW_RATIO)),
     subscribe: events.subscribe,
     detectClosedWindow() {
+      if (!isInWindow && AppState.currentState === 'active') return;
+      pollMode();
       if (exitedAtMs !== null && Date.now() - exitedAtMs >= EXPAND_TIMEOUT_MS) finishExit('closed');
     },
   };

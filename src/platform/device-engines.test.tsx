@@ -11,7 +11,7 @@ import { createDeviceEngines } from './device-engines';
 jest.mock('expo-libvlc-player', () => ({}));
 jest.mock('expo-pip', () => ({
   __esModule: true,
-  default: { addEventListener: jest.fn(), enterPipMode: jest.fn() },
+  default: { addEventListener: jest.fn(), enterPipMode: jest.fn(), isInPipMode: jest.fn() },
 }));
 jest.mock('expo-video', () => {
   const { EventEmitter } = jest.requireActual('node:events');
@@ -74,8 +74,15 @@ it('reports a denial when no window appears', async () => {
 });
 
 describeOnPlatform('android', () => {
-  const emitModeChange = (isInPipMode: boolean) =>
+  const setMode = (isInPipMode: boolean) =>
+    jest.mocked(ExpoPip.isInPipMode).mockReturnValue(isInPipMode);
+
+  function emitModeChange(isInPipMode: boolean) {
+    setMode(isInPipMode);
     jest.mocked(ExpoPip.addEventListener).mock.lastCall[1]({ isInPipMode });
+  }
+
+  beforeEach(() => setMode(false));
 
   async function leaveWindow() {
     const rendered = renderSystemEngine();
@@ -116,6 +123,19 @@ describeOnPlatform('android', () => {
 
     videoProps.player.emit('timeUpdate', { currentTime: 5 });
     videoProps.player.emit('timeUpdate', { currentTime: 5.5 });
+
+    expect(listener.mock.calls).toEqual([['entered'], ['closed']]);
+  });
+
+  it('follows the window of a recreated activity, which sends no events', async () => {
+    const { listener, videoProps } = renderSystemEngine();
+    setMode(true);
+    await setAppState('background');
+
+    setMode(false);
+    videoProps.player.emit('timeUpdate', { currentTime: 5 });
+    jest.useFakeTimers({ now: Date.now() + 1000 });
+    videoProps.player.emit('timeUpdate', { currentTime: 6 });
 
     expect(listener.mock.calls).toEqual([['entered'], ['closed']]);
   });

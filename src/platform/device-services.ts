@@ -14,12 +14,8 @@ import { createDeviceVolume } from './device-volume';
 import { deleteSqliteDatabase, openSqliteDatabase } from './sqlite-database';
 import { unavailableBilling } from './unavailable-billing';
 
-/** Call once, at startup. It also applies the default orientation lock. */
+/** Call once, at startup. */
 export function createDeviceServices(): Services {
-  const display = createDeviceDisplay();
-  // app.json cannot lock Android phones to portrait without locking tablets too.
-  void display.setOrientationLock('default');
-
   return {
     ...createDeviceDownloads(),
     openDatabase: openSqliteDatabase,
@@ -27,7 +23,7 @@ export function createDeviceServices(): Services {
     billing: unavailableBilling,
     brightness: createDeviceBrightness(),
     discovery: deviceDiscovery,
-    display,
+    display: createDeviceDisplay(),
     engines: createDeviceEngines(),
     filePicker: deviceFilePicker,
     mediaControls: createDeviceMediaControls(),

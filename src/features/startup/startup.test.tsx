@@ -103,3 +103,12 @@ describe('a render error', () => {
     );
   });
 });
+
+it('applies the default orientation lock on each launch', async () => {
+  const app = await createTestApp();
+  app.services.display.orientationLock = 'unlocked';
+
+  await app.launch();
+
+  expect(app.services.display.orientationLock).toBe('default');
+});
