@@ -72,11 +72,7 @@ export function TileWall(): ReactNode {
           </View>
         ))}
       </View>
-      <LinearGradient
-        colors={[clear, opaque]}
-        locations={[0.58, 0.98]}
-        style={StyleSheet.absoluteFill}
-      />
+      <LinearGradient colors={[clear, opaque]} locations={[0.58, 0.98]} style={styles.bottomFade} />
       {/* Keeps the status bar legible. */}
       <LinearGradient
         colors={[opaque, clear]}
@@ -96,6 +92,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   wall: { position: 'absolute', gap: TILE_GAP, transform: [{ rotate: `-${ROTATION_DEGREES}deg` }] },
+  // Overlaps the edge, where a fractional height would leave a line of tiles.
+  bottomFade: { position: 'absolute', top: 0, right: 0, bottom: -1, left: 0 },
   topFade: { position: 'absolute', top: 0, right: 0, left: 0 },
   row: { flexDirection: 'row', gap: TILE_GAP },
   shiftedRow: { transform: [{ translateX: TILE_WIDTH / 3 }] },
