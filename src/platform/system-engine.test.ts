@@ -83,8 +83,9 @@ it.each([
   ['sourceLoad', { availableVideoTracks: [{ isSupported: false }] }, ['error']],
   ['sourceLoad', { availableVideoTracks: [{ isSupported: true }] }, []],
   ['sourceLoad', { availableVideoTracks: [] }, []],
-])('converts %s with %j to %j', (nativeEvent, payload, types) => {
+])('converts %s with %j to %j', async (nativeEvent, payload, types) => {
   const { player, listener } = openEngine();
+  await flushPromises();
 
   player.emit(nativeEvent, payload);
 
@@ -101,6 +102,23 @@ it.each([
   player.emit('playingChange', { isPlaying: false });
 
   expect(listener.mock.calls.map(([event]) => event.type)).toEqual(types);
+});
+
+it('ignores the end that Android reports for the empty playlist of a new player', () => {
+  const { player, listener } = openEngine();
+
+  player.emit('playToEnd');
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
+it('reports no pause when iOS stops playing at the end', () => {
+  const { player, listener } = openEngine();
+  Object.assign(player, { status: 'readyToPlay', duration: 90, currentTime: 90 });
+
+  player.emit('playingChange', { isPlaying: false });
+
+  expect(listener).not.toHaveBeenCalled();
 });
 
 it('selects a track by the ID that it listed', () => {

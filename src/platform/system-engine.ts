@@ -11,6 +11,7 @@ import { moveCredentialsToHeader } from '@/playback/url-credentials';
 import { createEmitter, type Unsubscribe } from '@/services/subscription';
 
 const TIME_EVENT_INTERVAL_SEC = 0.5;
+const END_TOLERANCE_SEC = 0.1;
 
 export interface SystemEngine extends PlaybackEngine {
   /** `null` until the first `open`, which keeps the native player out of the app's startup. */
@@ -23,8 +24,11 @@ export function createSystemEngine(onTimeEvent?: () => void): SystemEngine {
   const playerChanges = createEmitter();
   let player: VideoPlayer | null = null;
   let current: { request: EngineRequest; listener: EngineListener } | null = null;
+  let isSourceSet = false;
 
   function emitEvent(payload: EngineEventPayload): void {
+    // Android reports the end of a new player's empty playlist after `open` has returned.
+    if (payload.type === 'ended' && !isSourceSet) return;
     current?.listener({ ...payload, sessionId: current.request.sessionId });
   }
 
@@ -44,12 +48,17 @@ export function createSystemEngine(onTimeEvent?: () => void): SystemEngine {
     open(request, listener) {
       const media = { request, listener };
       current = media;
+      isSourceSet = false;
       player ??= createPlayer();
       playerChanges.emit();
       player.muted = request.isMuted;
       // Android ignores a login inside the URL.
       player.replaceAsync(moveCredentialsToHeader(request.url)).then(
-        () => current === media && player?.play(),
+        () => {
+          if (current !== media) return;
+          isSourceSet = true;
+          player?.play();
+        },
         () => current === media && emitEvent({ type: 'error' }),
       );
     },
@@ -97,15 +106,19 @@ function forwardEvents(player: VideoPlayer, emitEvent: (event: EngineEventPayloa
     if (status === 'loading' && oldStatus === 'readyToPlay') emitEvent({ type: 'buffering' });
   });
   player.addListener('playingChange', ({ isPlaying }) => {
-    // isPlaying is also false while the player waits for data.
+    // isPlaying is also false while the player waits for data, and on iOS at the end.
     if (isPlaying) emitEvent({ type: 'resumed' });
-    else if (player.status === 'readyToPlay') emitEvent({ type: 'paused' });
+    else if (player.status === 'readyToPlay' && !isAtEnd(player)) emitEvent({ type: 'paused' });
   });
   player.addListener('sourceLoad', ({ availableVideoTracks: tracks }) => {
     // Without a video decoder, Android plays the sound and reports no error.
     const isUndecodable = tracks.length > 0 && tracks.every((track) => track.isSupported === false);
     if (isUndecodable) emitEvent({ type: 'error' });
   });
+}
+
+function isAtEnd({ currentTime, duration }: VideoPlayer): boolean {
+  return duration > 0 && duration - currentTime < END_TOLERANCE_SEC;
 }
 
 // Only Android gives a track an ID, so the index identifies it.
