@@ -1,6 +1,5 @@
-const { withAppDelegate } = require('expo/config-plugins');
+const withLaunchCode = require('./with-launch-code');
 
-const ANCHOR = '    let delegate = ReactNativeDelegate()\n';
 // src/platform/device-downloads.ts uses the same directory.
 const EXCLUSION_CODE = `    var downloadsUrl = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
       .appendingPathComponent("downloads", isDirectory: true)
@@ -13,11 +12,5 @@ const EXCLUSION_CODE = `    var downloadsUrl = FileManager.default.urls(for: .do
 
 /** Keeps downloads out of the iCloud backup. expo-file-system has no API for that. */
 module.exports = function withDownloadsExcludedFromBackup(config) {
-  return withAppDelegate(config, (modConfig) => {
-    const { contents } = modConfig.modResults;
-    if (contents.includes(EXCLUSION_CODE)) return modConfig;
-    if (!contents.includes(ANCHOR)) throw new Error(`AppDelegate.swift lacks "${ANCHOR.trim()}"`);
-    modConfig.modResults.contents = contents.replace(ANCHOR, EXCLUSION_CODE + ANCHOR);
-    return modConfig;
-  });
+  return withLaunchCode(config, EXCLUSION_CODE);
 };

@@ -156,6 +156,13 @@ describe('generated native projects', () => {
     );
   });
 
+  test('disable the iOS HTTP cache, which would store the Authorization header', () => {
+    assert.match(
+      readGeneratedFile('ios/Sidetuner/AppDelegate.swift'),
+      /URLCache\.shared = URLCache\(memoryCapacity: 0, diskCapacity: 0/,
+    );
+  });
+
   test('explain local network access in German', () => {
     assert.match(
       readGeneratedFile('ios/Sidetuner/Supporting/de.lproj/InfoPlist.strings'),
