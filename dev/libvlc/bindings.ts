@@ -20,6 +20,13 @@ function bindAsync<Arguments extends unknown[], Result = void>(
   return promisify(library.func(prototype).async) as (...parameters: Arguments) => Promise<Result>;
 }
 
+/** For calls that need no lock of a running player. */
+function bindSync<Arguments extends unknown[], Result = void>(
+  prototype: string,
+): (...parameters: Arguments) => Result {
+  return library.func(prototype);
+}
+
 export const callbackTypes = {
   event: koffi.pointer(koffi.proto('void EventCallback(void *event, void *data)')),
   lock: koffi.pointer(koffi.proto('void *LockCallback(void *data, void *planes)')),
@@ -50,16 +57,16 @@ export const MEDIA_STATS = { fieldCount: 15, readBytes: 0, decodedVideo: 6, deco
 export const TRACK_DESCRIPTION = koffi.struct({ id: 'int', name: 'const char *', next: 'void *' });
 
 export const libVlc = {
-  getClockUs: library.func('int64_t libvlc_clock()') as () => number,
+  getClockUs: bindSync<[], number>('int64_t libvlc_clock()'),
   createInstance: bindAsync<[number, string[]], Pointer | null>(
     'void *libvlc_new(int count, const char **options)',
   ),
   releaseInstance: bindAsync<[Pointer]>('void libvlc_release(void *instance)'),
 
-  createMedia: bindAsync<[Pointer, string], Pointer>(
+  createMedia: bindSync<[Pointer, string], Pointer>(
     'void *libvlc_media_new_location(void *instance, const char *url)',
   ),
-  addMediaOption: bindAsync<[Pointer, string]>(
+  addMediaOption: bindSync<[Pointer, string]>(
     'void libvlc_media_add_option(void *media, const char *option)',
   ),
   getMediaStats: bindAsync<[Pointer, Int32Array]>(
@@ -69,10 +76,10 @@ export const libVlc = {
 
   createPlayer: bindAsync<[Pointer], Pointer>('void *libvlc_media_player_new(void *instance)'),
   releasePlayer: bindAsync<[Pointer]>('void libvlc_media_player_release(void *player)'),
-  getEventManager: bindAsync<[Pointer], Pointer>(
+  getEventManager: bindSync<[Pointer], Pointer>(
     'void *libvlc_media_player_event_manager(void *player)',
   ),
-  attachEvent: bindAsync<[Pointer, number, Pointer, null]>(
+  attachEvent: bindSync<[Pointer, number, Pointer, null]>(
     'int libvlc_event_attach(void *manager, int type, EventCallback *callback, void *data)',
   ),
   getMedia: bindAsync<[Pointer], Pointer>('void *libvlc_media_player_get_media(void *player)'),
@@ -100,16 +107,16 @@ export const libVlc = {
   setAudioTrack: bindAsync<[Pointer, number]>('int libvlc_audio_set_track(void *player, int id)'),
   setSubtitleTrack: bindAsync<[Pointer, number]>('int libvlc_video_set_spu(void *player, int id)'),
 
-  setVideoCallbacks: bindAsync<[Pointer, Pointer, null, Pointer, null]>(
+  setVideoCallbacks: bindSync<[Pointer, Pointer, null, Pointer, null]>(
     'void libvlc_video_set_callbacks(void *player, LockCallback *lock, void *unlock, DisplayCallback *display, void *data)',
   ),
-  setVideoFormat: bindAsync<[Pointer, string, number, number, number]>(
+  setVideoFormat: bindSync<[Pointer, string, number, number, number]>(
     'void libvlc_video_set_format(void *player, const char *chroma, uint32_t width, uint32_t height, uint32_t pitch)',
   ),
-  setAudioCallbacks: bindAsync<[Pointer, Pointer, null, null, null, null, null]>(
+  setAudioCallbacks: bindSync<[Pointer, Pointer, null, null, null, null, null]>(
     'void libvlc_audio_set_callbacks(void *player, PlayCallback *play, void *pause, void *resume, void *flush, void *drain, void *data)',
   ),
-  setAudioFormat: bindAsync<[Pointer, string, number, number]>(
+  setAudioFormat: bindSync<[Pointer, string, number, number]>(
     'void libvlc_audio_set_format(void *player, const char *format, uint32_t rate, uint32_t channels)',
   ),
 };

@@ -28,7 +28,7 @@ export interface OutputListener {
 }
 
 /** Routes a player's output to `listener`. Call the result after the player is released. */
-export async function attachOutput(player: Pointer, listener: OutputListener): Promise<() => void> {
+export function attachOutput(player: Pointer, listener: OutputListener): () => void {
   const framePointer: Pointer = koffi.alloc('uint8_t', FRAME_SIZE_BYTES);
 
   const lockCallback = koffi.register((_data: null, planes: Pointer) => {
@@ -52,10 +52,10 @@ export async function attachOutput(player: Pointer, listener: OutputListener): P
   );
 
   const pitchBytes = FRAME_WIDTH * BYTES_PER_PIXEL;
-  await libVlc.setVideoCallbacks(player, lockCallback, null, displayCallback, null);
-  await libVlc.setVideoFormat(player, 'RV32', FRAME_WIDTH, FRAME_HEIGHT, pitchBytes);
-  await libVlc.setAudioCallbacks(player, playCallback, null, null, null, null, null);
-  await libVlc.setAudioFormat(player, 'S16N', SAMPLE_RATE_HZ, 1);
+  libVlc.setVideoCallbacks(player, lockCallback, null, displayCallback, null);
+  libVlc.setVideoFormat(player, 'RV32', FRAME_WIDTH, FRAME_HEIGHT, pitchBytes);
+  libVlc.setAudioCallbacks(player, playCallback, null, null, null, null, null);
+  libVlc.setAudioFormat(player, 'S16N', SAMPLE_RATE_HZ, 1);
 
   return () => {
     [lockCallback, displayCallback, playCallback].forEach((callback) => koffi.unregister(callback));

@@ -43,23 +43,21 @@ export async function createNativePlayer(
   if (instance === null) throw new Error(`libvlc_new rejected the options ${options.join(' ')}`);
 
   const player = await libVlc.createPlayer(instance);
-  const releaseOutput = await attachOutput(player, output);
+  const releaseOutput = attachOutput(player, output);
   const eventCallback = koffi.register((event: Pointer) => {
     const timeMs = Number(koffi.decode(event, EVENT_PAYLOAD_OFFSET, 'int64_t'));
     onEvent?.(koffi.decode(event, 'int'), timeMs);
   }, callbackTypes.event);
-  const eventManager = await libVlc.getEventManager(player);
-  await Promise.all(
-    Object.values(PLAYER_EVENTS).map((type) =>
-      libVlc.attachEvent(eventManager, type, eventCallback, null),
-    ),
-  );
+  const eventManager = libVlc.getEventManager(player);
+  for (const type of Object.values(PLAYER_EVENTS)) {
+    libVlc.attachEvent(eventManager, type, eventCallback, null);
+  }
 
   return {
     pointer: player,
     async playMedia(url, mediaOptions) {
-      const media = await libVlc.createMedia(instance, url);
-      for (const option of mediaOptions) await libVlc.addMediaOption(media, option);
+      const media = libVlc.createMedia(instance, url);
+      for (const option of mediaOptions) libVlc.addMediaOption(media, option);
       await libVlc.setMedia(player, media);
       await libVlc.releaseMedia(media);
       await libVlc.play(player);
