@@ -63,14 +63,16 @@ export function TileWall(): ReactNode {
 
   return (
     <View aria-hidden style={styles.frame}>
-      <View style={styles.wall}>
-        {listIndexes(rowCount).map((rowIndex) => (
-          <View key={rowIndex} style={[styles.row, rowIndex % 2 === 1 && styles.shiftedRow]}>
-            {listIndexes(columnCount).map((columnIndex) => (
-              <Tile key={columnIndex} rowIndex={rowIndex} columnIndex={columnIndex} />
-            ))}
-          </View>
-        ))}
+      <View style={styles.clip}>
+        <View style={styles.wall}>
+          {listIndexes(rowCount).map((rowIndex) => (
+            <View key={rowIndex} style={[styles.row, rowIndex % 2 === 1 && styles.shiftedRow]}>
+              {listIndexes(columnCount).map((columnIndex) => (
+                <Tile key={columnIndex} rowIndex={rowIndex} columnIndex={columnIndex} />
+              ))}
+            </View>
+          ))}
+        </View>
       </View>
       <LinearGradient colors={[clear, opaque]} locations={[0.58, 0.98]} style={styles.bottomFade} />
       {/* Keeps the status bar legible. */}
@@ -84,9 +86,9 @@ export function TileWall(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  frame: {
+  frame: { flex: 1 },
+  clip: {
     flex: 1,
-    alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
