@@ -3,6 +3,7 @@ import {
   createResource,
   encodeParameters,
   encodePath,
+  escapeIllegalCharacters,
   parseResourceUrl,
   type QueryParameters,
 } from './http/urls';
@@ -42,7 +43,7 @@ export function buildLiveResource(
     case 'service':
       return buildServiceResource(connection, reference, encoding);
     case 'iptv':
-      return parseResourceUrl(reference.path);
+      return parseResourceUrl(escapeIllegalCharacters(reference.path));
     case 'streamRelay':
       return buildRelayResource(connection, reference);
     default:

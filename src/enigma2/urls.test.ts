@@ -48,6 +48,11 @@ describe('buildLiveResource', () => {
       'http://iptv.example:8080/news',
     ],
     [
+      'iptv',
+      '1:0:1:0:0:0:0:0:0:0:http%3a//iptv.example/K%C3%B6ln%20TV.ts?a=1|2&b=%252F:News',
+      'http://iptv.example/K%C3%B6ln%20TV.ts?a=1%7C2&b=%2F',
+    ],
+    [
       'streamRelay',
       `${SERVICE}http%3a//127.0.0.1%3a17999/${SERVICE.replace(/:/g, '%3a')}:A`,
       `http://box:17999/${SERVICE}`,

@@ -20,6 +20,11 @@ export function encodePath(path: string): string {
   return /^[\w./-]*$/.test(path) ? path : path.split('/').map(encodeComponent).join('/');
 }
 
+/** Escapes what RFC 3986 allows nowhere in a URL, which libVLC rejects. Existing escapes stay. */
+export function escapeIllegalCharacters(url: string): string {
+  return url.replace(/%(?![0-9a-f]{2})|[^\w%!#$&'()*+,./:;=?@[\]~-]+/gi, encodeComponent);
+}
+
 /** Protects a value from a handler that percent-decodes it a second time. */
 export function escapePercent(text: string): string {
   return text.replace(/%/g, '%25');
