@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type RefObject } from 'react';
+import { useMemo, useState, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 
@@ -60,7 +60,11 @@ export function BouquetGuide({
   );
   const result = useGuideResult(receiverId, entries, guideWindows);
   const [pressedCell, setPressedCell] = useState<GuideSelection | null>(null);
-  const channels = entries.data.filter(({ kind }) => kind !== 'marker' && kind !== 'bouquet');
+  // React Compiler would filter again at each scroll step.
+  const channels = useMemo(
+    () => entries.data.filter(({ kind }) => kind !== 'marker' && kind !== 'bouquet'),
+    [entries.data],
+  );
   const [firstChannel] = channels;
 
   if (!firstChannel || lacksEpg(guideWindows.windows, nowNext)) {

@@ -8,10 +8,12 @@ import type { CacheEntry } from '@/features/receivers/receiver-query';
 /** Per receiver. The whole timeline of one bouquet takes about 58. */
 const MAX_WINDOW_COUNT = 64;
 
-const listingSchema: z.ZodType<EpgListing> = z.object({
-  events: z.array(epgEventSchema),
-  clockOffsetMs: z.number().nullable(),
-});
+const listingSchema: z.ZodType<EpgListing> = z.compile(
+  z.object({
+    events: z.array(epgEventSchema),
+    clockOffsetMs: z.number().nullable(),
+  }),
+);
 
 export interface GuideWindowKey {
   receiverId: string;

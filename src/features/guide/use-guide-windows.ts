@@ -1,4 +1,5 @@
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import type { EpgListing, EpgWindow, NowNextListing } from '@/enigma2/types';
 import { listNowNextEvents } from '@/features/channels/event-timing';
@@ -62,7 +63,11 @@ export function useGuideWindows(
     })),
     combine: pickResults,
   });
-  const knownEvents = indexEventsByService(nowNext?.entries.flatMap(listNowNextEvents) ?? []);
+  // React Compiler leaves this unmemoized, and each scroll step renders.
+  const knownEvents = useMemo(
+    () => indexEventsByService(nowNext?.entries.flatMap(listNowNextEvents) ?? []),
+    [nowNext],
+  );
   const fetchTimesMs = results.filter(({ data }) => data).map(({ fetchedAtMs }) => fetchedAtMs);
 
   return {
