@@ -6,7 +6,14 @@ import type { Browser } from 'playwright-core';
 import { launchBrowser } from '../e2e/support/browser';
 import { createPreviewApp, type PreviewApp } from '../e2e/support/preview-app';
 import { startPreviewServer } from '../e2e/support/preview-server';
-import { DEFAULT_VARIANT_NAMES, VARIANTS, type Scene, type VariantName } from './scene';
+import { enlargeText } from './enlarge-text';
+import {
+  DEFAULT_VARIANT_NAMES,
+  VARIANTS,
+  type Scene,
+  type Variant,
+  type VariantName,
+} from './scene';
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
@@ -35,12 +42,16 @@ async function captureScene(
   scene: Scene,
   variantName: VariantName,
 ): Promise<void> {
-  const { appearance, ...options } = VARIANTS[variantName];
+  const { appearance, fontScale, ...options }: Variant = VARIANTS[variantName];
   const app = await createPreviewApp(browser, previewUrl, { ...options, receiver: scene.receiver });
 
   async function capture(stateName: string): Promise<void> {
     const outputPath = path.join(OUTPUT_DIRECTORY, variantName, `${scene.name}-${stateName}.png`);
     await app.page.waitForTimeout(TRANSITION_MS);
+    if (fontScale) {
+      await enlargeText(app.page, fontScale);
+      await app.page.waitForTimeout(TRANSITION_MS);
+    }
     await app.page.screenshot({ path: outputPath });
     console.log(path.relative(process.cwd(), outputPath));
   }

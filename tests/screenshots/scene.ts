@@ -2,6 +2,7 @@ import type { PreviewApp, PreviewOptions, ReceiverOptions } from '../e2e/support
 
 export interface Variant extends Required<Pick<PreviewOptions, 'device' | 'language'>> {
   appearance: 'dark' | 'light';
+  fontScale?: number;
 }
 
 export const VARIANTS = {
@@ -10,12 +11,19 @@ export const VARIANTS = {
   'small-german': { device: 'smallPhone', language: 'de', appearance: 'dark' },
   landscape: { device: 'landscapePhone', language: 'en', appearance: 'dark' },
   tablet: { device: 'tablet', language: 'en', appearance: 'dark' },
+  'large-text': { device: 'phone', language: 'en', appearance: 'dark', fontScale: 2 },
 } satisfies Record<string, Variant>;
 
 export type VariantName = keyof typeof VARIANTS;
 
 /** On phones only the Player rotates, so `landscape` is not among them. */
-export const DEFAULT_VARIANT_NAMES: VariantName[] = ['dark', 'light', 'small-german', 'tablet'];
+export const DEFAULT_VARIANT_NAMES: VariantName[] = [
+  'dark',
+  'light',
+  'small-german',
+  'tablet',
+  'large-text',
+];
 
 /** A walk through the app that saves a picture with `capture` at each state. */
 export interface Scene {
