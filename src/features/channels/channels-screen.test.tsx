@@ -17,6 +17,7 @@ import {
   selectTab,
 } from '../../../tests/support/channel-list';
 import { advanceClock, installSkippableClock } from '../../../tests/support/clock';
+import { launchAndPlay } from '../../../tests/support/player';
 import { createAppWithReceiver, launchWithReceiver } from '../../../tests/support/receivers';
 
 const alpha = createChannel({ name: 'Alpha', sid: 1 });
@@ -149,6 +150,12 @@ describe.each(RECEIVER_MODES)('the channel list of a receiver in %s mode', (mode
 
     expect(await findCard(/^Farline News, .*Tuner busy/)).toBeEnabled();
     expect(await findCard(/^Aurora One HD, .*min left/)).toBeOnTheScreen();
+  });
+
+  it('marks the playing channel', async () => {
+    await launchAndPlay('Terra Wild HD', { receiver: { mode } });
+
+    expect(await findCard(/^Terra Wild HD, channel 2, .*, Playing/)).toBeOnTheScreen();
   });
 
   it('shows new channels and bouquets after pull to refresh', async () => {

@@ -64,6 +64,16 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'channels-columns',
+    variantNames: ['tablet'],
+    async run(app, capture) {
+      await app.setDevice('portraitTablet');
+      await addReceiver(app);
+      await app.page.getByText('The Harbour Inspector').waitFor();
+      await capture('tv');
+    },
+  },
+  {
     name: 'channels-states',
     async run(app, capture) {
       await addReceiver(app);

@@ -32,6 +32,7 @@ export const scenes: Scene[] = [
       await app.open('/search');
       await typeQuery(app, 'har');
       await app.page.getByText(app.translate('search.savedOnly')).waitFor();
+      await getCard(app, 'The Harbour Inspector').first().waitFor();
       await capture('offline');
     },
   },
