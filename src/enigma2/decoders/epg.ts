@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { getServiceKey } from '../service-reference';
 import type { EpgEvent, EpgListing, NowNext, NowNextListing } from '../types';
 import { readRows, type ReceiverDocument } from './document';
-import { numberField, textField, unixTimeSchema } from './fields';
+import { numberField, textField, unixTimeField } from './fields';
 import { cleanLine, cleanText, unescapeHtml } from './text';
 
 const EVENT_LIST = {
@@ -21,23 +21,25 @@ const EVENT_LIST = {
     e2eventservicereference: 'sref',
     e2eventservicename: 'sname',
   },
-  rowSchema: z.object({
-    id: numberField,
-    // A service without EPG data gets a placeholder row whose start is 0, null or `None`.
-    begin_timestamp: unixTimeSchema,
-    duration_sec: numberField,
-    now_timestamp: numberField,
-    title: textField,
-    shortdesc: textField,
-    longdesc: textField,
-    sref: z.string().min(1),
-    sname: textField,
-  }),
+  rowSchema: z.compile(
+    z.object({
+      id: numberField,
+      begin_timestamp: unixTimeField,
+      duration_sec: numberField,
+      now_timestamp: numberField,
+      title: textField,
+      shortdesc: textField,
+      longdesc: textField,
+      sref: z.string().min(1),
+      sname: textField,
+    }),
+  ),
 };
 
 /** `receivedAtMs` is this device's time when the response arrived. */
 export function decodeEpg(document: ReceiverDocument, receivedAtMs: number): EpgListing {
-  const rows = readRows(document, EVENT_LIST);
+  // A service without EPG data gets a placeholder row whose start is 0, null or `None`.
+  const rows = readRows(document, EVENT_LIST).filter((row) => row.begin_timestamp > 0);
   const unescapeText = document.format === 'json' ? unescapeHtml : String;
   // Events of one service are adjacent, so its key and name are computed once.
   let service = { sref: '', key: '', name: '' };

@@ -8,7 +8,7 @@ import {
 } from '../recording-paths';
 import type { Recording, RecordingDirectory, RecordingListing } from '../types';
 import { getJsonArray, getXml, readRows, type ReceiverDocument } from './document';
-import { numberField, textField, toPositiveOrNull, toTextOrNull, unixTimeSchema } from './fields';
+import { numberField, textField, toPositiveOrNull, toTextOrNull, unixTimeField } from './fields';
 import { cleanLine, cleanText } from './text';
 import { readTexts } from './xml';
 
@@ -31,17 +31,19 @@ const MOVIE_LIST = {
     e2length: 'length',
     e2filesize: 'filesize',
   },
-  rowSchema: z.object({
-    filename: z.string().startsWith('/'),
-    eventname: textField,
-    servicename: textField,
-    description: textField,
-    descriptionExtended: textField,
-    recordingtime: unixTimeSchema.catch(0),
-    length: textField,
-    filesize: numberField,
-    lastseen: numberField,
-  }),
+  rowSchema: z.compile(
+    z.object({
+      filename: z.string().startsWith('/'),
+      eventname: textField,
+      servicename: textField,
+      description: textField,
+      descriptionExtended: textField,
+      recordingtime: unixTimeField,
+      length: textField,
+      filesize: numberField,
+      lastseen: numberField,
+    }),
+  ),
 };
 
 /** `directory` is the listed directory, with a trailing slash. */

@@ -26,11 +26,13 @@ const BOUQUET_LIST = {
 
 const CHANNEL_LIST = {
   ...SERVICE_LIST,
-  rowSchema: serviceSchema.extend({
-    pos: numberField,
-    picon: textField,
-    streamrelay: z.boolean().default(false).catch(false),
-  }),
+  rowSchema: z.compile(
+    serviceSchema.extend({
+      pos: numberField,
+      picon: textField,
+      streamrelay: z.boolean().default(false).catch(false),
+    }),
+  ),
 };
 
 const PLAYABLE_LIST = {

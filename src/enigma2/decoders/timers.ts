@@ -9,7 +9,7 @@ import {
   textField,
   toPositiveOrNull,
   toTextOrNull,
-  unixTimeSchema,
+  unixTimeField,
 } from './fields';
 import { cleanLine } from './text';
 
@@ -37,8 +37,8 @@ const TIMER_LIST = {
     servicename: textField,
     name: textField,
     eit: numberField,
-    begin: unixTimeSchema,
-    end: unixTimeSchema,
+    begin: unixTimeField.pipe(z.number().positive()),
+    end: unixTimeField.pipe(z.number().positive()),
     state: numberField,
     disabled: booleanField,
     justplay: booleanField,

@@ -45,15 +45,17 @@ export const epgEventSchema: z.ZodType<EpgEvent> = z.object({
 });
 
 export const bouquetListSchema = z.array(bouquetSchema);
-export const channelListSchema = z.array(channelSchema);
+export const channelListSchema = z.compile(z.array(channelSchema));
 
-export const nowNextListingSchema: z.ZodType<NowNextListing> = z.object({
-  entries: z.array(
-    z.object({
-      serviceKey: z.string(),
-      now: epgEventSchema.nullable(),
-      next: epgEventSchema.nullable(),
-    }),
-  ),
-  clockOffsetMs: z.number().nullable(),
-});
+export const nowNextListingSchema: z.ZodType<NowNextListing> = z.compile(
+  z.object({
+    entries: z.array(
+      z.object({
+        serviceKey: z.string(),
+        now: epgEventSchema.nullable(),
+        next: epgEventSchema.nullable(),
+      }),
+    ),
+    clockOffsetMs: z.number().nullable(),
+  }),
+);

@@ -20,23 +20,25 @@ const directoriesSchema: z.ZodType<RecordingDirectory[]> = z.array(
   z.object({ name: z.string(), path: z.string() }),
 );
 
-const listingSchema: z.ZodType<RecordingListing> = z.object({
-  directories: directoriesSchema,
-  recordings: z.array(
-    z.object({
-      filePath: z.string(),
-      directory: z.string(),
-      title: z.string(),
-      channelName: z.string().nullable(),
-      shortDescription: z.string(),
-      longDescription: z.string(),
-      startedAtMs: z.number().nullable(),
-      durationSec: z.number().nullable(),
-      sizeBytes: z.number().nullable(),
-      watchedPercent: z.number().nullable(),
-    }),
-  ),
-});
+const listingSchema: z.ZodType<RecordingListing> = z.compile(
+  z.object({
+    directories: directoriesSchema,
+    recordings: z.array(
+      z.object({
+        filePath: z.string(),
+        directory: z.string(),
+        title: z.string(),
+        channelName: z.string().nullable(),
+        shortDescription: z.string(),
+        longDescription: z.string(),
+        startedAtMs: z.number().nullable(),
+        durationSec: z.number().nullable(),
+        sizeBytes: z.number().nullable(),
+        watchedPercent: z.number().nullable(),
+      }),
+    ),
+  }),
+);
 
 export const LOCATIONS_QUERY: ListQuery<RecordingDirectory[]> = {
   key: [RECORDINGS_KEY, 'locations'],
