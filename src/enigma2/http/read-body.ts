@@ -3,17 +3,22 @@ import { ReceiverError } from '../receiver-error';
 /** A bouquet of 10,000 channels is about 2 MB, and its now and next events 10 to 30 MB. */
 const MAX_RESPONSE_BYTES = 64 * 1024 * 1024;
 
+/**
+ * `response.text()` cannot enforce the limit, and on Android it never settles when the body is cut
+ * off. Expo's TextDecoder is JavaScript, so each chunk is decoded while the next one is in transit.
+ */
 export async function readText(response: Response): Promise<string> {
   assertWithinLimit(Number(response.headers.get('Content-Length')));
-  const chunks: Uint8Array[] = [];
+  const decoder = new TextDecoder();
+  const parts: string[] = [];
   let byteCount = 0;
   await readChunks(response, (chunk) => {
     byteCount += chunk.length;
     assertWithinLimit(byteCount);
-    chunks.push(chunk);
+    parts.push(decoder.decode(chunk, { stream: true }));
     return false;
   });
-  return new TextDecoder().decode(concatenateChunks(chunks));
+  return parts.join('') + decoder.decode();
 }
 
 /** Reads until `isEnough` holds, the body ends, the connection breaks or the timeout passes. */
