@@ -2,12 +2,7 @@ import type { EpgEvent } from '@/enigma2/types';
 import type { BouquetChannel } from '@/features/channels/bouquet-channel';
 
 import type { ChannelIndex } from './channel-index';
-import {
-  buildSearchIndex,
-  iterateMatches,
-  MAX_RESULT_COUNT,
-  type SearchIndex,
-} from './search-index';
+import { buildSearchIndex, filterIndex, MAX_RESULT_COUNT, type SearchIndex } from './search-index';
 
 export interface Programme extends BouquetChannel {
   event: EpgEvent;
@@ -42,7 +37,7 @@ export function findProgrammes(
   const matchesByKey = new Map<string, Programme>();
   for (const index of indexes) {
     let matchCount = 0;
-    for (const { item } of iterateMatches(index, query)) {
+    for (const { item } of filterIndex(index, query)) {
       if (item.event.endMs <= nowMs) continue;
       matchesByKey.set(getEventKey(item.event), item);
       if (++matchCount > MAX_RESULT_COUNT) break;
