@@ -3,7 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { ChannelPicon } from '@/components/channel-picon';
 import type { Channel } from '@/enigma2/types';
 
-import { useChannelDirectory } from './use-channel-directory';
+import { useChannelByName } from './use-channel-directory';
 import { useChannelPicon } from './use-channel-picon';
 
 type LogoAppearance = Omit<ComponentProps<typeof ChannelPicon>, 'name' | 'source' | 'onError'>;
@@ -35,9 +35,8 @@ export function ChannelNameLogo({
   name,
   ...appearance
 }: ChannelNameLogoProps): ReactElement {
-  const directory = useChannelDirectory(receiverId);
-  const entry = directory?.find(({ channel }) => channel.name === name);
+  const channel = useChannelByName(receiverId, name);
 
-  if (receiverId === null || !entry) return <ChannelPicon name={name} {...appearance} />;
-  return <ChannelLogo receiverId={receiverId} channel={entry.channel} {...appearance} />;
+  if (receiverId === null || !channel) return <ChannelPicon name={name} {...appearance} />;
+  return <ChannelLogo receiverId={receiverId} channel={channel} {...appearance} />;
 }

@@ -1,7 +1,9 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import type { Database } from '@/database/database';
 import { useDatabase } from '@/database/database-context';
 import type { ReceiverClient } from '@/enigma2/receiver-client';
+import type { Channel } from '@/enigma2/types';
 import { getReceiverQueryKey } from '@/features/receivers/receiver-query-keys';
 import {
   useCachedReceiverQuery,
@@ -20,14 +22,44 @@ const DIRECTORY_STALE_TIME_MS = 60_000;
 const FILL_STALE_TIME_MS = 5 * 60_000;
 const FILL_PUBLISH_INTERVAL_MS = 2000;
 
-/** The playable channels of all cached bouquets; undefined while they are read. */
-export function useChannelDirectory(receiverId: string | null): BouquetChannel[] | undefined {
+interface IndexedDirectory {
+  entries: BouquetChannel[];
+  /** Of channels with the same name, the first. */
+  channelsByName: Map<string, Channel>;
+}
+
+async function readIndexedDirectory(
+  database: Database,
+  receiverId: string,
+): Promise<IndexedDirectory> {
+  const entries = await readChannelDirectory(database, receiverId);
+  const channelsByName = new Map<string, Channel>();
+  for (const { channel } of entries) {
+    if (!channelsByName.has(channel.name)) channelsByName.set(channel.name, channel);
+  }
+  return { entries, channelsByName };
+}
+
+function useDirectorySelection<Selection>(
+  receiverId: string | null,
+  select: (directory: IndexedDirectory) => Selection,
+): Selection | undefined {
   const database = useDatabase();
   return useQuery({
     queryKey: getReceiverQueryKey(receiverId ?? '', DIRECTORY_KEY),
-    queryFn: receiverId === null ? skipToken : () => readChannelDirectory(database, receiverId),
+    queryFn: receiverId === null ? skipToken : () => readIndexedDirectory(database, receiverId),
     staleTime: DIRECTORY_STALE_TIME_MS,
+    select,
   }).data;
+}
+
+/** The playable channels of all cached bouquets; undefined while they are read. */
+export function useChannelDirectory(receiverId: string | null): BouquetChannel[] | undefined {
+  return useDirectorySelection(receiverId, ({ entries }) => entries);
+}
+
+export function useChannelByName(receiverId: string | null, name: string): Channel | undefined {
+  return useDirectorySelection(receiverId, ({ channelsByName }) => channelsByName.get(name));
 }
 
 /** Adds the bouquets that were never opened to the directory, in the background. */

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
@@ -15,9 +15,17 @@ const MAX_CARD_COUNT = 10;
 
 /** The started recordings of every directory, most recently watched first. */
 export function ContinueWatching({ receiverId }: { receiverId: string }): ReactElement | null {
-  const recordings = useCachedRecordings(receiverId) ?? [];
-  const recordingsByKey = new Map(
-    recordings.map((recording) => [getRecordingKey(receiverId, recording.filePath), recording]),
+  const recordings = useCachedRecordings(receiverId);
+  // React Compiler would rebuild the map for each saved position.
+  const recordingsByKey = useMemo(
+    () =>
+      new Map(
+        recordings?.map((recording) => [
+          getRecordingKey(receiverId, recording.filePath),
+          recording,
+        ]),
+      ),
+    [recordings, receiverId],
   );
   const entries = [...useSavedPositions().values()]
     .filter(isResumable)
