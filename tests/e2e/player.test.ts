@@ -90,6 +90,7 @@ testFlow(
   { device: 'tablet' },
   async (app) => {
     await addReceiver(app);
+    app.receiver.clearRequests();
     await playFromList(app, 'Terra Wild HD');
     await app.page.getByText(app.translate('player.upNext')).waitFor();
 

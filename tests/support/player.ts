@@ -55,7 +55,10 @@ export async function launchPlayerApp({
   return { ...setup, engine: setup.app.services.engines.libVlc.engine };
 }
 
+/** Shows the Player's controls first, which can have hidden during a slow test. */
 export async function pressButton(name: string | RegExp): Promise<void> {
+  const showControlsButton = screen.queryByLabelText('Show controls');
+  if (showControlsButton) fireEvent.press(showControlsButton);
   fireEvent.press(await screen.findByRole('button', { name }));
 }
 

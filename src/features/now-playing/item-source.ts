@@ -7,7 +7,7 @@ import type { NowPlayingState } from './now-playing-state';
 import { getItemKey, type ChannelItem, type PlayerItem, type RecordingItem } from './player-item';
 import { getStreamRoute, type StreamRouteDependencies } from './stream-route';
 
-export interface ItemSourceDependencies extends StreamRouteDependencies {
+interface ItemSourceDependencies extends StreamRouteDependencies {
   getStreamChoice(): Pick<NowPlayingState, 'selectedQuality' | 'usesHls'>;
 }
 

@@ -26,7 +26,7 @@ export interface NowPlayingState {
 }
 
 /** `detached`: no screen has room for the Player, so video floats and radio shows the mini player. */
-export type PlayerPlacement = 'none' | 'expanded' | 'pane' | 'detached' | 'systemWindow';
+type PlayerPlacement = 'none' | 'expanded' | 'pane' | 'detached' | 'systemWindow';
 
 export function getPlayerPlacement(state: NowPlayingState): PlayerPlacement {
   if (!state.item) return 'none';

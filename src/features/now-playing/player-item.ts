@@ -25,7 +25,7 @@ export interface DownloadItem {
   parts: { uri: string; sizeBytes: number }[];
 }
 
-export interface FileItem {
+interface FileItem {
   kind: 'file';
   file: PickedFile;
 }

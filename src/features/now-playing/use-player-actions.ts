@@ -18,7 +18,7 @@ import { findSavedPosition } from './saved-positions';
 /** What to do with a resumable position: show the resume sheet, or continue from it at once. */
 export type ResumePolicy = 'ask' | 'resume';
 
-export interface PlayerActions {
+interface PlayerActions {
   playChannel(item: Omit<ChannelItem, 'kind'>): void;
   playRecording(item: Omit<RecordingItem, 'kind'>, resumePolicy?: ResumePolicy): Promise<void>;
   playDownload(item: Omit<DownloadItem, 'kind'>, resumePolicy?: ResumePolicy): Promise<void>;

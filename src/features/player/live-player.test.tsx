@@ -60,7 +60,7 @@ describe('controls', () => {
 
     await advanceClock(4000);
     expect(screen.queryByRole('button', { name: 'Pause' })).toBeNull();
-    await pressButton('Show controls');
+    fireEvent.press(screen.getByRole('button', { name: 'Show controls' }));
 
     expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
   });

@@ -138,6 +138,40 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'player-interrupted',
+    variantNames: ['dark', 'small-german'],
+    async run(app, capture) {
+      await addReceiver(app);
+      await playFromList(app, 'Terra Wild HD');
+      await revealControls(app);
+      await pressButton(app, 'player.controls.pause');
+      await capture('paused');
+      await pressButton(app, 'player.controls.play');
+      await waitForMotion(app);
+      app.receiver.injectFault('stream', { kind: 'hold' });
+      app.receiver.dropStreams();
+      await app.page.getByText(app.translate('player.status.reconnecting')).waitFor();
+      await capture('reconnecting');
+    },
+  },
+  {
+    name: 'player-local',
+    variantNames: ['dark', 'small-german'],
+    async run(app, capture) {
+      const fileChooser = app.page.waitForEvent('filechooser');
+      await app.page.getByText(app.translate('receivers.playLocalFile')).click();
+      await (
+        await fileChooser
+      ).setFiles({
+        name: 'Summer holiday at the lake with the whole family (final cut, version 2).mp4',
+        mimeType: 'video/mp4',
+        buffer: Buffer.from('not a video'),
+      });
+      await app.page.getByText(app.translate('player.failure.unsupportedFormat')).waitFor();
+      await capture('unsupported');
+    },
+  },
+  {
     name: 'player-link',
     variantNames: ['dark', 'small-german'],
     async run(app, capture) {

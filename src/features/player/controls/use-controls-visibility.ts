@@ -21,16 +21,18 @@ export function useControlsVisibility(): ControlsVisibility {
   const [request, setRequest] = useState({ isShown: true });
   const [isScrubbing, setIsScrubbing] = useState(false);
   const isActive = usePlaybackState(({ status }) => isActiveStatus(status));
+  const isOpening = usePlaybackState(({ status }) => status === 'opening');
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const { sheet } = usePlayerSheet();
   const isPinned = !isActive || isScrubbing || isScreenReaderEnabled || sheet !== null;
   if (isPinned && !request.isShown) setRequest({ isShown: true });
 
   useEffect(() => {
-    if (isPinned || !request.isShown) return;
+    // The delay starts with the picture, so that Back stays visible while a channel is tuned.
+    if (isPinned || isOpening || !request.isShown) return;
     const timer = setTimeout(() => setRequest({ isShown: false }), HIDE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isPinned, request]);
+  }, [isPinned, isOpening, request]);
 
   return {
     isVisible: request.isShown,

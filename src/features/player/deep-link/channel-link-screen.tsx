@@ -36,7 +36,9 @@ export function ChannelLinkScreen(): ReactNode {
     if (!item || !isFocused) return;
     store.play(item);
     store.expand();
-    router.replace('/player');
+    // On iOS an open modal would cover the overlay.
+    router.dismissAll();
+    router.push('/player');
   }, [item, isFocused, store]);
 
   return (

@@ -15,11 +15,11 @@ export const channelLinkSchema = z.object({
   receiver: z.string().trim().catch(''),
 });
 
-export type ChannelLink = z.infer<typeof channelLinkSchema>;
+type ChannelLink = z.infer<typeof channelLinkSchema>;
 
 export type LinkProblem = 'invalid' | 'notInBouquet' | 'noReceiver' | 'unknownReceiver';
 
-export type LinkResolution = { item: ChannelItem } | { problem: LinkProblem };
+type LinkResolution = { item: ChannelItem } | { problem: LinkProblem };
 
 function normalizeName(name: string): string {
   return name.normalize().toLowerCase();

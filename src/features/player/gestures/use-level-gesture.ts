@@ -10,7 +10,7 @@ import { useServices } from '@/services/services-context';
 import { useDeviceErrorHandler } from '../device/use-device-error-handler';
 import { AXIS_LOCK_RANGE, clampRatio, EDGE_EXCLUSION } from './gesture-math';
 
-export type LevelKind = 'volume' | 'brightness';
+type LevelKind = 'volume' | 'brightness';
 
 export interface LevelReading {
   kind: LevelKind;

@@ -49,7 +49,7 @@ export function ImmersivePlayer(): ReactNode {
             <LinearGradient
               colors={SHADE_COLORS}
               locations={SHADE_LOCATIONS}
-              style={[styles.shade, styles.topShade]}
+              style={[styles.shade, styles.topShade, { height: SHADE_HEIGHT + insets.top }]}
             />
             <ImmersiveHeader
               style={[sideMargins, { marginTop: insets.top + spacing.lg }]}

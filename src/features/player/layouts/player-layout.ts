@@ -16,7 +16,7 @@ export type PlayerLayout =
   /** The video alone, as the content of Android's picture-in-picture window. */
   | 'videoOnly';
 
-export interface LayoutConditions {
+interface LayoutConditions {
   isLandscape: boolean;
   /** Android shows the whole activity in its window; iOS lifts the video out of the app. */
   windowShowsApp: boolean;

@@ -7,7 +7,7 @@ export type PlayerSheet =
   | { name: 'tunableChannels'; channels: Channel[] }
   | { name: 'event'; event: EpgEvent };
 
-export interface PlayerSheetState {
+interface PlayerSheetState {
   sheet: PlayerSheet | null;
   openSheet(sheet: PlayerSheet): void;
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import type { SheetProps } from '@/components/bottom-sheet';
 import { OptionSheet } from '@/components/option-sheet';
 import type { Channel } from '@/enigma2/types';
 import { useNowPlayingRuntime } from '@/features/now-playing/now-playing-context';

@@ -5,7 +5,7 @@ import { describeReceiverError } from '@/features/receivers/describe-receiver-er
 import { translate } from '@/locales/translate';
 import type { PlaybackFailure } from '@/playback/playback-state';
 
-export interface FailureText {
+interface FailureText {
   title: string;
   detail?: string;
 }
