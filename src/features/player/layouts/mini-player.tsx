@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingRight: spacing.xs,
     borderRadius: radii.tinted,
-    boxShadow: `0 0 16px 4px ${fixedColors.backdrop}`,
+    boxShadow: `0 2px 8px ${fixedColors.backdrop}`,
   },
   summary: {
     flex: 1,
