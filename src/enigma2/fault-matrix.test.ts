@@ -25,7 +25,7 @@ const REQUESTS = [
 ];
 // These read only the status and the headers.
 const BODILESS_REQUESTS = [
-  ['getFileInfo', ['/media/hdd/movie/Test Card.ts']],
+  ['getFileParts', ['/media/hdd/movie/Test Card.ts']],
   ['findPiconPath', [{ serviceRef: REFERENCE, name: 'One' }]],
   ['getHlsResource', [REFERENCE, 'low']],
 ];

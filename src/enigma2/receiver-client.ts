@@ -13,7 +13,7 @@ import type {
   RequestOptions,
   StreamQuality,
 } from './types';
-import { createWebInterface } from './web-interface';
+import { createWebInterface, type RequestGuard } from './web-interface';
 
 /** Every method rejects with a `ReceiverError`. */
 export interface ReceiverClient
@@ -36,19 +36,23 @@ export interface ReceiverClient
 }
 
 /** A client keeps the interface family, session and picon directory: reuse it per address. */
-export function createReceiverClient(connection: ReceiverConnection): ReceiverClient {
-  const web = createWebInterface(connection);
+export function createReceiverClient(
+  connection: ReceiverConnection,
+  guard?: RequestGuard,
+): ReceiverClient {
+  const web = createWebInterface(connection, guard);
   const channelOperations = createChannelOperations(web);
+  const recordingOperations = createRecordingOperations(web);
   return {
     connection,
     getAbout: web.getAbout,
     getHlsResource: (serviceRef, quality, options) =>
-      fetchHlsResource(connection, serviceRef, quality, options),
+      fetchHlsResource(web, serviceRef, quality, options),
     ...channelOperations,
     ...createEpgOperations(web),
-    ...createFileOperations(web),
+    ...createFileOperations(web, recordingOperations),
     ...createPiconOperations(web, channelOperations),
-    ...createRecordingOperations(web),
+    ...recordingOperations,
     ...createStatusOperations(web, connection),
     ...createTimerOperations(web),
   };

@@ -17,6 +17,11 @@ export function appendTrailingSlash(directory: string): string {
   return directory.endsWith('/') ? directory : `${directory}/`;
 }
 
+/** `path` is a file or a directory. The result has a trailing slash. */
+export function getParentDirectory(path: string): string {
+  return path.replace(/[^/]+\/?$/, '');
+}
+
 export function getBaseName(path: string): string {
   return path.split('/').filter(Boolean).pop() ?? path;
 }

@@ -169,7 +169,7 @@ export interface Timer {
 }
 
 export interface Recording {
-  /** Absolute, as the receiver listed it. `getFileInfo` resolves the path that `/file` serves. */
+  /** Absolute, as the receiver listed it. `getFileParts` resolves the path that `/file` serves. */
   filePath: string;
   /** The listed directory, with a trailing slash. */
   directory: string;

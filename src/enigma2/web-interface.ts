@@ -20,15 +20,31 @@ export interface EndpointCall {
 /** Hides the differences in format and session between the two interface families. */
 export interface WebInterface {
   connection: WebConnection;
+  sendRequest: typeof sendRequest;
   getAbout(options?: RequestOptions): Promise<ReceiverInfo>;
   getFamily(options?: RequestOptions): Promise<InterfaceFamily>;
   fetchDocument(call: EndpointCall, options?: RequestOptions): Promise<ReceiverDocument>;
 }
 
-export function createWebInterface(connection: WebConnection): WebInterface {
+/** Awaited before each request; a rejection keeps the request from being sent. */
+export type RequestGuard = () => Promise<void>;
+
+export function createWebInterface(connection: WebConnection, guard?: RequestGuard): WebInterface {
   let family = connection.family ?? null;
   let hasJsonApi = true;
   let sessionId: string | null = null;
+
+  const sendGuardedRequest: typeof sendRequest = async (request, readResponse, options) => {
+    await guard?.();
+    return sendRequest(request, readResponse, options);
+  };
+
+  function requestDocument(
+    request: HttpRequest,
+    options?: RequestOptions,
+  ): Promise<ReceiverDocument> {
+    return sendGuardedRequest(request, readDocument, options);
+  }
 
   const detectFamily = shareRequest(async (options) => (await getAbout(options)).family);
 
@@ -82,7 +98,7 @@ export function createWebInterface(connection: WebConnection): WebInterface {
     }
   }
 
-  return { connection, getAbout, getFamily, fetchDocument };
+  return { connection, sendRequest: sendGuardedRequest, getAbout, getFamily, fetchDocument };
 }
 
 function buildRequest(
@@ -98,16 +114,7 @@ function buildRequest(
   return { url, headers: formHeaders, method, body: query };
 }
 
-function requestDocument(
-  request: HttpRequest,
-  options?: RequestOptions,
-): Promise<ReceiverDocument> {
-  return sendRequest(
-    request,
-    async (response) => {
-      await assertSuccessStatus(response);
-      return parseDocument(response.headers.get('Content-Type'), await readText(response));
-    },
-    options,
-  );
+async function readDocument(response: Response): Promise<ReceiverDocument> {
+  await assertSuccessStatus(response);
+  return parseDocument(response.headers.get('Content-Type'), await readText(response));
 }

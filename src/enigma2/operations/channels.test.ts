@@ -120,6 +120,37 @@ it('searches only the directory of the first picon found', async () => {
   expect(receiver.requests).toHaveLength(4);
 });
 
+describe('after 30 picon lookups without a match', () => {
+  async function startAfterMisses() {
+    const setup = await startClient({ mode: 'dreambox' }, { family: 'dreambox' });
+    // This channel has four file names.
+    const findPicon = () => setup.client.findPiconPath({ serviceRef: two.reference, name: 'Two' });
+    async function findPicons(count) {
+      const piconPaths = [];
+      while (piconPaths.length < count) piconPaths.push(await findPicon());
+      return piconPaths;
+    }
+    await findPicons(30);
+    setup.receiver.clearRequests();
+    return { ...setup, findPicons };
+  }
+
+  it('searches for only one channel in twenty', async () => {
+    const { receiver, findPicons } = await startAfterMisses();
+    await findPicons(40);
+    expect(receiver.requests).toHaveLength(32);
+  });
+
+  it('searches for every channel again once a sample has matched', async () => {
+    const { receiver, findPicons } = await startAfterMisses();
+    receiver.writeFile('/media/usb/picon/two.png', Buffer.from('picon'));
+    const piconPaths = await findPicons(20);
+    expect(piconPaths.slice(10)).toEqual(
+      Array(10).fill('/file?file=%2Fmedia%2Fusb%2Fpicon%2Ftwo.png'),
+    );
+  });
+});
+
 it('answers a list request while picon lookups wait, two at a time', async () => {
   const { client, receiver } = await startClient({ mode: 'dreambox' }, { family: 'dreambox' });
   const controller = new AbortController();

@@ -1,15 +1,16 @@
 import { assertSuccessStatus } from '../http/response-status';
-import { sendRequest } from '../http/send-request';
 import { ReceiverError } from '../receiver-error';
-import { restoreColons } from '../recording-paths';
+import { getParentDirectory, normalizeFilePath, restoreColons } from '../recording-paths';
 import type { FileInfo, HttpResource, RequestOptions } from '../types';
 import type { WebInterface } from '../web-interface';
 import { buildFileResource } from '../web-urls';
+import type { RecordingOperations } from './recordings';
 
 export interface FileOperations {
-  /** Rejects with the kind `fileMissing` when the receiver has no such file. */
-  getFileInfo(filePath: string, options?: RequestOptions): Promise<FileInfo>;
-  /** The file, followed by the `.001`, `.002` … parts of a split recording. */
+  /**
+   * The file, followed by the `.001`, `.002` … parts of a split recording. Rejects with the kind
+   * `fileMissing` when the receiver has no such file.
+   */
   getFileParts(filePath: string, options?: RequestOptions): Promise<FileInfo[]>;
   /** `path` is a `FileInfo.path`. */
   getFileResource(path: string, options?: RequestOptions): Promise<HttpResource>;
@@ -17,13 +18,16 @@ export interface FileOperations {
 
 const MAX_PART_NUMBER = 999;
 
-export function createFileOperations(web: WebInterface): FileOperations {
+export function createFileOperations(
+  web: WebInterface,
+  recordings: RecordingOperations,
+): FileOperations {
   async function getFileResource(path: string, options?: RequestOptions): Promise<HttpResource> {
     return buildFileResource(web.connection, await web.getFamily(options), path);
   }
 
   async function findFile(path: string, options?: RequestOptions): Promise<FileInfo | null> {
-    const headers = await fetchFileHeaders(await getFileResource(path, options), options);
+    const headers = await fetchFileHeaders(web, await getFileResource(path, options), options);
     if (!headers) return null;
     const contentLength = headers.get('Content-Length');
     return {
@@ -34,8 +38,6 @@ export function createFileOperations(web: WebInterface): FileOperations {
     };
   }
 
-  // OpenWebif 1.x on Python 3 answers 500 for a missing file. That also is the status of a real
-  // fault, so it counts as missing only where a file may well be absent.
   async function findOptionalFile(
     path: string,
     options?: RequestOptions,
@@ -43,22 +45,32 @@ export function createFileOperations(web: WebInterface): FileOperations {
     try {
       return await findFile(path, options);
     } catch (error) {
-      if (error instanceof ReceiverError && error.status === 500) return null;
+      if (mayMeanMissingFile(error)) return null;
       throw error;
     }
   }
 
-  async function getFileInfo(filePath: string, options?: RequestOptions): Promise<FileInfo> {
+  async function isListed(filePath: string, options?: RequestOptions): Promise<boolean> {
+    const listing = await recordings.getRecordings(getParentDirectory(filePath), options);
+    const listedPaths = listing.recordings.map((entry) => normalizeFilePath(entry.filePath));
+    return listedPaths.includes(normalizeFilePath(filePath));
+  }
+
+  async function getFirstPart(filePath: string, options?: RequestOptions): Promise<FileInfo> {
     const restoredPath = restoreColons(filePath);
-    const file =
-      (restoredPath === filePath ? null : await findOptionalFile(filePath, options)) ??
-      (await findFile(restoredPath, options));
-    if (!file) throw new ReceiverError('fileMissing', `The receiver has no file ${filePath}`);
-    return file;
+    try {
+      const file =
+        (restoredPath === filePath ? null : await findOptionalFile(filePath, options)) ??
+        (await findFile(restoredPath, options));
+      if (file) return file;
+    } catch (error) {
+      if (!mayMeanMissingFile(error) || (await isListed(filePath, options))) throw error;
+    }
+    throw new ReceiverError('fileMissing', `The receiver has no file ${filePath}`);
   }
 
   async function getFileParts(filePath: string, options?: RequestOptions): Promise<FileInfo[]> {
-    const firstPart = await getFileInfo(filePath, options);
+    const firstPart = await getFirstPart(filePath, options);
     const parts = [firstPart];
     while (parts.length <= MAX_PART_NUMBER) {
       const suffix = String(parts.length).padStart(3, '0');
@@ -69,15 +81,16 @@ export function createFileOperations(web: WebInterface): FileOperations {
     return parts;
   }
 
-  return { getFileInfo, getFileParts, getFileResource };
+  return { getFileParts, getFileResource };
 }
 
 /** The response headers of a static file; null when it is missing. */
 export function fetchFileHeaders(
+  web: WebInterface,
   { url, headers }: HttpResource,
   options?: RequestOptions,
 ): Promise<Headers | null> {
-  return sendRequest(
+  return web.sendRequest(
     // A compressed response would report the wrong Content-Length.
     { url, headers: { ...headers, 'Accept-Encoding': 'identity' }, method: 'HEAD' },
     async (response) => {
@@ -87,6 +100,11 @@ export function fetchFileHeaders(
     },
     options,
   );
+}
+
+// OpenWebif 1.x on Python 3 answers 500 for a missing file, as it does for a real fault.
+function mayMeanMissingFile(error: unknown): boolean {
+  return error instanceof ReceiverError && error.status === 500;
 }
 
 // OpenWebif answers a missing file with status 200. Content-Type alone does not tell, since it

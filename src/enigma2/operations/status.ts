@@ -29,7 +29,9 @@ export function createStatusOperations(
     async getCapabilities(options) {
       const { hasEncoder, hasHls } = await fetchHardware(options);
       return {
-        transcoding: hasEncoder ? await detectTranscoding(connection, options) : null,
+        transcoding: hasEncoder
+          ? await detectTranscoding(web, connection.streamPort, options)
+          : null,
         // The HLS server has no TLS, and an encrypted stream is never downgraded.
         hasHls: hasHls && !connection.streamUsesHttps,
       };
