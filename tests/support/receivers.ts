@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Database } from '@/database/database';
-import type { ReceiverSettings } from '@/features/receivers/receiver';
+import type { ReceiverAddress, ReceiverSettings } from '@/features/receivers/receiver';
 import { loadReceiverStore } from '@/features/receivers/receiver-store';
 import type { SecretStorage } from '@/services/secret-storage';
 
@@ -35,6 +35,11 @@ async function storeReceiver(
   };
   await store.saveReceiver(receiverId, { ...defaults, ...settings }, password ?? null);
   return receiverId;
+}
+
+/** The address of the stand-in `receiver`, without HTTPS. */
+export function getPlainAddress({ host, webPort, streamPort }: FakeReceiver): ReceiverAddress {
+  return { host, webPort, streamPort, useHttps: false, streamUsesHttps: false };
 }
 
 /** Stores the stand-in `receiver` with its ports and the login that it requires. */

@@ -20,7 +20,7 @@ const APP_ICON_SIZE = 84;
 
 function addDiscoveredReceiver({ name, address }: DiscoveredReceiver): void {
   const { host, webPort, streamPort } = address;
-  router.push({ pathname: EDITOR_PATH, params: { name, host, webPort, streamPort } });
+  router.navigate({ pathname: EDITOR_PATH, params: { name, host, webPort, streamPort } });
 }
 
 export function FirstRunContent(): ReactNode {

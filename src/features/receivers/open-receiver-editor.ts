@@ -4,5 +4,5 @@ export const EDITOR_PATH = '/receiver-editor';
 
 /** Without `receiverId` the editor adds a receiver. */
 export function openReceiverEditor(receiverId?: string | null): void {
-  router.push({ pathname: EDITOR_PATH, params: receiverId ? { id: receiverId } : {} });
+  router.navigate({ pathname: EDITOR_PATH, params: receiverId ? { id: receiverId } : {} });
 }

@@ -16,6 +16,9 @@ export interface ConnectionState {
   failure: Error | null;
 }
 
+/** In the background the app can be suspended, and so miss a network change. */
+const BACKGROUND_VERIFICATION_LIFETIME_MS = 5000;
+
 const INITIAL_CONNECTION_STATE: ConnectionState = {
   client: null,
   location: 'home',
@@ -37,6 +40,7 @@ export interface ReceiverLink {
 interface LinkDependencies {
   store: ReceiverStore;
   log: DiagnosticsLog;
+  isInBackground(): boolean;
   onChange(): void;
   onRecovery(): void;
 }
@@ -45,18 +49,20 @@ interface LinkDependencies {
 interface Epoch {
   controller: AbortController;
   client?: Promise<ReceiverClient>;
+  verifiedAtMs?: number;
   check?: Promise<void>;
 }
 
 export function createReceiverLink(
   receiverId: string,
-  { store, log, onChange, onRecovery }: LinkDependencies,
+  { store, log, isInBackground, onChange, onRecovery }: LinkDependencies,
 ): ReceiverLink {
   // Reused across verifications: a client holds the Dreambox session.
   const clients = new Map<ReceiverLocation, ReceiverClient>();
   let state = INITIAL_CONNECTION_STATE;
   let epoch: Epoch = { controller: new AbortController() };
-  let hasRequestedCapabilities = false;
+  // The capabilities differ between the addresses: HLS needs one without stream encryption.
+  let capabilitiesClient: ReceiverClient | null = null;
 
   function setState(changes: Partial<ConnectionState>): void {
     state = { ...state, ...changes };
@@ -83,7 +89,7 @@ export function createReceiverLink(
     const receiver = store.findReceiver(receiverId);
     if (!receiver) throw new ReceiverError('cancelled', `Receiver ${receiverId} is not stored`);
     const [location, password] = await Promise.all([
-      selectLocation(receiver, signal),
+      selectLocation(receiver, signal, { isInBackground: isInBackground() }),
       store.getPassword(receiverId),
     ]);
     if (signal.aborted) throw new ReceiverError('cancelled', 'The verification has expired');
@@ -92,13 +98,23 @@ export function createReceiverLink(
       ...buildConnection(receiver, location, password),
       family: receiver.family,
     };
-    const client = clients.get(location) ?? createReceiverClient(connection);
+    const client: ReceiverClient =
+      clients.get(location) ?? createReceiverClient(connection, () => assertVerified(client));
     clients.set(location, client);
+    epoch.verifiedAtMs = Date.now();
     setState({ client, location });
     return client;
   }
 
+  /** An operation of several requests can outlast the verification under which it began. */
+  async function assertVerified(client: ReceiverClient): Promise<void> {
+    if (client === (await getClient().catch(() => null))) return;
+    throw new ReceiverError('unreachable', 'The address of the client is no longer verified');
+  }
+
   async function getClient(): Promise<ReceiverClient> {
+    const ageMs = Date.now() - (epoch.verifiedAtMs ?? Infinity);
+    if (isInBackground() && ageMs > BACKGROUND_VERIFICATION_LIFETIME_MS) expireVerification();
     const startEpoch = epoch;
     try {
       const client = await (epoch.client ??= connect(epoch.controller.signal));
@@ -136,11 +152,11 @@ export function createReceiverLink(
   }
 
   async function refreshCapabilities(client: ReceiverClient, signal: AbortSignal): Promise<void> {
-    hasRequestedCapabilities = true;
+    capabilitiesClient = client;
     try {
       await saveObservations({ capabilities: await client.getCapabilities({ signal }) });
     } catch (error) {
-      hasRequestedCapabilities = false;
+      capabilitiesClient = null;
       log.write('receiver', 'Reading the capabilities failed', error);
     }
   }
@@ -153,7 +169,7 @@ export function createReceiverLink(
     try {
       const { family } = await client.getAbout({ signal });
       await Promise.all([recordOutcome(null), saveObservations({ family })]);
-      if (!hasRequestedCapabilities) refreshCapabilities(client, signal);
+      if (client !== capabilitiesClient) refreshCapabilities(client, signal);
     } catch (error) {
       if (signal.aborted) return check();
       const receiver = store.findReceiver(receiverId);
@@ -180,7 +196,6 @@ export function createReceiverLink(
 
   function reset(): void {
     clients.clear();
-    hasRequestedCapabilities = false;
     state = INITIAL_CONNECTION_STATE;
     expireVerification();
   }

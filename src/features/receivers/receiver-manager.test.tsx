@@ -1,42 +1,14 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 
-import { SPECIAL_CHARACTER_LOGIN, TEST_LOGIN } from '../../../dev/test-logins';
-import { startOtherDevice } from '../../../tests/support/other-device';
-import { createAppWithReceiver, storeFakeReceiver } from '../../../tests/support/receivers';
+import { SPECIAL_CHARACTER_LOGIN } from '../../../dev/test-logins';
+import { createManager, loadManager } from '../../../tests/support/receiver-manager';
+import {
+  createAppWithReceiver,
+  getPlainAddress,
+  storeFakeReceiver,
+} from '../../../tests/support/receivers';
 import { startReceiver } from '../../../tests/support/test-app';
-import { loadReceiverManager } from './receiver-manager';
 import { useCachedReceiverQuery } from './use-cached-receiver-query';
-import { usePiconSource } from './use-picon-source';
-import { ReceiverManagerContext } from './use-receivers';
-
-const queryClients = [];
-afterEach(() => queryClients.splice(0).forEach((queryClient) => queryClient.clear()));
-
-async function loadManager({ database, services: { secretStorage } }) {
-  const queryClient = new QueryClient({
-    defaultOptions: { queries: { retry: false, gcTime: Infinity } },
-  });
-  queryClients.push(queryClient);
-  const log = { write: jest.fn() };
-  const manager = await loadReceiverManager({ database, secretStorage, queryClient, log });
-  const wrapper = ({ children }) => (
-    <QueryClientProvider client={queryClient}>
-      <ReceiverManagerContext value={manager}>{children}</ReceiverManagerContext>
-    </QueryClientProvider>
-  );
-  const waitUntilIdle = () => waitFor(() => expect(queryClient.isFetching()).toBe(0));
-  return { manager, wrapper, waitUntilIdle };
-}
-
-async function createManager(options) {
-  const setup = await createAppWithReceiver(options);
-  return { ...setup, ...(await loadManager(setup.app)) };
-}
-
-function getRemoteAddress({ host, webPort, streamPort }) {
-  return { host, webPort, streamPort, useHttps: false, streamUsesHttps: false };
-}
 
 /** A query for the receiver's model, with `cachedData` in its cache. */
 function createModelQuery(cachedData) {
@@ -49,88 +21,6 @@ function createModelQuery(cachedData) {
     },
   };
 }
-
-describe('address selection', () => {
-  it('sends credentials only after an anonymous about request', async () => {
-    const { manager, receiver, receiverId } = await createManager({
-      receiver: { webLogin: TEST_LOGIN },
-    });
-
-    await manager.request(receiverId, (client) => client.getBouquets('tv'));
-
-    const [firstRequest, secondRequest] = receiver.requests;
-    expect(firstRequest.endpoint).toBe('about');
-    expect(firstRequest.headers.authorization).toBeUndefined();
-    expect(secondRequest.headers.authorization).toMatch(/^Basic /);
-  });
-
-  it('hands out no client for another device at the home address', async () => {
-    const { manager, receiver, receiverId } = await createManager({
-      receiver: { webLogin: TEST_LOGIN },
-    });
-    await manager.getClient(receiverId);
-    await receiver.stop();
-    const { requestHeaders } = await startOtherDevice(receiver.webPort);
-
-    manager.handleNetworkChange();
-
-    await expect(manager.getClient(receiverId)).rejects.toMatchObject({ name: 'OtherDeviceError' });
-    expect(requestHeaders.map(({ authorization }) => authorization)).toEqual([undefined]);
-  });
-
-  it('discards a verification that began before a network change', async () => {
-    const { manager, receiver, receiverId } = await createManager({
-      receiver: { webLogin: TEST_LOGIN },
-    });
-    const releaseResponse = receiver.injectFault('about', { kind: 'hold' }, { count: 1 });
-    const pendingClient = manager.getClient(receiverId);
-    await waitFor(() => expect(receiver.requests).toHaveLength(1));
-    receiver.injectFault('about', { kind: 'html' });
-
-    manager.handleNetworkChange();
-    releaseResponse();
-
-    await expect(pendingClient).rejects.toMatchObject({ name: 'OtherDeviceError' });
-  });
-
-  it('keeps the client when the same address answers after a network change', async () => {
-    const { manager, receiverId } = await createManager({ receiver: { webLogin: TEST_LOGIN } });
-    const client = await manager.getClient(receiverId);
-
-    manager.handleNetworkChange();
-
-    expect(await manager.getClient(receiverId)).toBe(client);
-  });
-
-  it('uses the away address while home is silent, and returns home after a network change', async () => {
-    const away = await startReceiver();
-    const { manager, receiver, receiverId } = await createManager({
-      settings: { remoteAddress: getRemoteAddress(away) },
-    });
-    const removeFault = receiver.injectFault('*', { kind: 'timeout' });
-    expect((await manager.getClient(receiverId)).connection.streamPort).toBe(away.streamPort);
-    removeFault();
-
-    manager.handleNetworkChange();
-
-    expect((await manager.getClient(receiverId)).connection.streamPort).toBe(receiver.streamPort);
-    expect(manager.getConnectionState(receiverId).location).toBe('home');
-  });
-
-  it('gives a picon its credentials only once the address is verified, under one cache key', async () => {
-    const { manager, receiverId, wrapper } = await createManager({
-      receiver: { webLogin: TEST_LOGIN },
-    });
-    const { result } = renderHook(() => usePiconSource(receiverId, '/picon/news.png'), { wrapper });
-    const unverifiedSource = result.current.source;
-
-    await act(() => manager.getClient(receiverId));
-
-    expect(unverifiedSource.headers).toEqual({});
-    expect(result.current.source.headers.Authorization).toMatch(/^Basic /);
-    expect(result.current.source.cacheKey).toBe(unverifiedSource.cacheKey);
-  });
-});
 
 describe('storage', () => {
   it('keeps the family and the capabilities for the next start', async () => {
@@ -251,7 +141,7 @@ describe('a request in flight', () => {
 
   it('is repeated at the new address when its receiver is edited', async () => {
     const { manager, receiverId, second, finishRequests } = await startHeldRequest();
-    const settings = { ...manager.findReceiver(receiverId), ...getRemoteAddress(second) };
+    const settings = { ...manager.findReceiver(receiverId), ...getPlainAddress(second) };
 
     await act(() =>
       manager.saveReceiver({ receiverId, settings, password: null, observations: {} }),

@@ -36,7 +36,9 @@ export interface ReceiverManager extends Pick<
   ): Promise<Result>;
   /** Updates the status with one `about` request. Never rejects. */
   checkReceiver(receiverId: string): Promise<void>;
+  /** Requires a new verification of every address, and checks the active receiver. */
   handleNetworkChange(): void;
+  setInBackground(isInBackground: boolean): void;
   saveReceiver(change: ReceiverChange): Promise<void>;
   deleteReceiver(receiverId: string): Promise<void>;
 }
@@ -57,6 +59,11 @@ export async function loadReceiverManager({
   const listeners = new Set<() => void>();
   const links = new Map<string, ReceiverLink>();
   const store = await loadReceiverStore(database, secretStorage, notifyListeners);
+  let isInBackground = false;
+
+  await store
+    .deleteOrphanedPasswords()
+    .catch((error) => log.write('receiver', 'Deleting orphaned passwords failed', error));
 
   function notifyListeners(): void {
     listeners.forEach((listener) => listener());
@@ -68,6 +75,7 @@ export async function loadReceiverManager({
       createReceiverLink(receiverId, {
         store,
         log,
+        isInBackground: () => isInBackground,
         onChange: notifyListeners,
         onRecovery: () =>
           restartReceiverQueries(
@@ -78,6 +86,18 @@ export async function loadReceiverManager({
       });
     links.set(receiverId, link);
     return link;
+  }
+
+  function handleNetworkChange(): void {
+    links.forEach((link, receiverId) => {
+      link.expireVerification();
+      restartReceiverQueries(
+        queryClient,
+        receiverId,
+        (query) => query.isActive() && query.state.fetchStatus === 'fetching',
+      );
+      if (store.findReceiver(receiverId)?.isActive) link.check();
+    });
   }
 
   return {
@@ -95,15 +115,12 @@ export async function loadReceiverManager({
     getClient: (receiverId) => getLink(receiverId).getClient(),
     request: (receiverId, send) => getLink(receiverId).request(send),
     checkReceiver: (receiverId) => getLink(receiverId).check(),
-    handleNetworkChange() {
-      links.forEach((link, receiverId) => {
-        link.expireVerification();
-        restartReceiverQueries(
-          queryClient,
-          receiverId,
-          (query) => query.isActive() && query.state.fetchStatus === 'fetching',
-        );
-      });
+    handleNetworkChange,
+    setInBackground(nextIsInBackground) {
+      const hasReturned = isInBackground && !nextIsInBackground;
+      isInBackground = nextIsInBackground;
+      // A suspended app gets no network events.
+      if (hasReturned) handleNetworkChange();
     },
     async saveReceiver({ receiverId, settings, password, observations }) {
       await store.saveReceiver(receiverId, settings, password);

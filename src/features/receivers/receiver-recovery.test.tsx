@@ -5,7 +5,11 @@ import { setAppState } from '../../../tests/support/app-state';
 import { advanceClock, installSkippableClock } from '../../../tests/support/clock';
 import { startOtherDevice } from '../../../tests/support/other-device';
 import { pressControl } from '../../../tests/support/receiver-editor';
-import { createAppWithReceiver } from '../../../tests/support/receivers';
+import {
+  createAppWithReceiver,
+  getPlainAddress,
+  launchWithReceiver,
+} from '../../../tests/support/receivers';
 import { startReceiver } from '../../../tests/support/test-app';
 
 const findChannel = () => screen.findByRole('button', { name: /Aurora One HD/ });
@@ -66,11 +70,9 @@ describe.each(['openwebif', 'dreambox'])('a receiver in %s mode', (mode) => {
 
   it('is used at its away address when another device takes the home address', async () => {
     const away = await startReceiver(receiverOptions);
-    const { host, webPort, streamPort } = away;
-    const remoteAddress = { host, webPort, streamPort, useHttps: false, streamUsesHttps: false };
     const { app, receiver: home } = await createAppWithReceiver({
       receiver: receiverOptions,
-      settings: { remoteAddress },
+      settings: { remoteAddress: getPlainAddress(away) },
     });
     await app.launch();
     await findChannel();
@@ -89,6 +91,20 @@ describe.each(['openwebif', 'dreambox'])('a receiver in %s mode', (mode) => {
     expect(otherDevice.requestHeaders).not.toHaveLength(0);
     expect(otherDevice.requestHeaders.filter(({ authorization }) => authorization)).toEqual([]);
   });
+});
+
+it('renews an expired Dreambox session without a message', async () => {
+  const { receiver } = await launchWithReceiver({ receiver: { mode: 'dreambox' } });
+  await findChannel();
+  await findStatus('Online');
+  receiver.expireSessions();
+  receiver.clearRequests();
+
+  await pressControl('Radio', 'tab');
+
+  expect(await screen.findByRole('button', { name: /Pulse FM/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  expect(receiver.getRequests('session')).toHaveLength(1);
 });
 
 describe('a fault in a list request', () => {

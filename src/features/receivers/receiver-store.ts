@@ -3,6 +3,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import type { Database } from '@/database/database';
 import type { SecretStorage } from '@/services/secret-storage';
 
+import { createPasswordStore } from './password-store';
 import type { Receiver, ReceiverObservations, ReceiverSettings } from './receiver';
 import {
   deleteReceiverRow,
@@ -25,10 +26,8 @@ export interface ReceiverStore {
   saveObservations(receiverId: string, observations: Partial<ReceiverObservations>): Promise<void>;
   activateReceiver(receiverId: string): Promise<void>;
   deleteReceiver(receiverId: string): Promise<void>;
-}
-
-function getPasswordKey(receiverId: string): string {
-  return `receiver-password.${receiverId}`;
+  /** The keychain outlives the database: after a reset, and on iOS after a reinstallation. */
+  deleteOrphanedPasswords(): Promise<void>;
 }
 
 export async function loadReceiverStore(
@@ -36,23 +35,13 @@ export async function loadReceiverStore(
   secretStorage: SecretStorage,
   onChange: () => void,
 ): Promise<ReceiverStore> {
+  const { getPassword, setPassword, deleteAllPasswords } = createPasswordStore(secretStorage);
   let receivers = await selectReceivers(database);
 
   async function reloadReceivers(): Promise<void> {
     const storedReceivers = await selectReceivers(database);
     receivers = replaceEqualDeep(receivers, storedReceivers);
     onChange();
-  }
-
-  function getPassword(receiverId: string): Promise<string | null> {
-    return secretStorage.getSecret(getPasswordKey(receiverId));
-  }
-
-  function setPassword(receiverId: string, password: string | null): Promise<void> {
-    const key = getPasswordKey(receiverId);
-    return password === null
-      ? secretStorage.deleteSecret(key)
-      : secretStorage.setSecret(key, password);
   }
 
   /** Secret storage has no transactions, so a failed `changeRow` restores the previous password. */
@@ -91,5 +80,8 @@ export async function loadReceiverStore(
     },
     deleteReceiver: (receiverId) =>
       changePasswordAndRow(receiverId, null, () => deleteReceiverRow(database, receiverId)),
+    async deleteOrphanedPasswords() {
+      if (receivers.length === 0) await deleteAllPasswords();
+    },
   };
 }

@@ -24,7 +24,7 @@ function buildSubtitle(
     text: isUnremarkable ? name : `${name} · ${label}`,
     dotColor: color,
     label: translate('receivers.headerLabel', { name, status: label }),
-    onPress: () => router.push('/receivers'),
+    onPress: () => router.navigate('/receivers'),
   };
 }
 

@@ -27,8 +27,9 @@ export function ReceiversProvider({ children }: { children: ReactNode }): ReactN
   if (!manager) return null;
   return (
     <ReceiverManagerContext value={manager}>
-      {children}
+      {/* First, so that a network change expires the verification before others react to it. */}
       <ReceiverMonitor />
+      {children}
     </ReceiverManagerContext>
   );
 }

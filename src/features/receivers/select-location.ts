@@ -22,7 +22,7 @@ export async function verifyLocation(
   if (identity.kind === 'receiver') return location;
   const { kind, status, message } = identity.error;
   // A reverse proxy asks for the login with its own realm; its certificate identifies it.
-  if (kind === 'unauthorized' && location === 'away' && address.useHttps) return location;
+  if (kind === 'unauthorized' && address.useHttps) return location;
   // A receiver can send a redirect or a 5xx too, and those have their own messages.
   const isOtherDevice = kind === 'unauthorized' || kind === 'invalidResponse' || status === 404;
   throw isOtherDevice
@@ -41,14 +41,15 @@ function waitForHeadStart(homeProbe: Promise<unknown>): Promise<void> {
 export async function selectLocation(
   settings: ReceiverSettings,
   signal: AbortSignal,
+  { isInBackground }: { isInBackground: boolean },
 ): Promise<ReceiverLocation> {
   if (!needsIdentification(settings)) return 'home';
   const homeProbe = verifyLocation(settings, 'home', signal);
   if (!settings.remoteAddress) return homeProbe;
 
-  const awayProbe = waitForHeadStart(homeProbe).then(() =>
-    verifyLocation(settings, 'away', signal),
-  );
+  // Android pauses timers in the background, where the head start would never end.
+  const headStart = isInBackground ? Promise.resolve() : waitForHeadStart(homeProbe);
+  const awayProbe = headStart.then(() => verifyLocation(settings, 'away', signal));
   try {
     return await Promise.any([homeProbe, awayProbe]);
   } catch {

@@ -24,11 +24,13 @@ function buildPiconUrl(
 /** Has a source before the address is verified, so that a cached image shows at once. */
 export function usePiconSource(receiverId: string | null, piconPath: string | null): PiconSource {
   // Selects the URL, not the receiver, so that a status check rerenders no picon.
-  const uri = useManagerValue((manager) => buildPiconUrl(manager, receiverId, piconPath));
+  const anonymousUrl = useManagerValue((manager) => buildPiconUrl(manager, receiverId, piconPath));
   const client = useReceiverClient(receiverId);
   const isVerified = client !== null;
-  if (uri === null || piconPath === null) return { source: null, isVerified };
+  if (anonymousUrl === null || piconPath === null) return { source: null, isVerified };
 
-  const headers = client ? buildPiconResource(client.connection, piconPath).headers : {};
-  return { source: { uri, headers, cacheKey: `${receiverId}${piconPath}` }, isVerified };
+  const { url, headers } = client
+    ? buildPiconResource(client.connection, piconPath)
+    : { url: anonymousUrl, headers: {} };
+  return { source: { uri: url, headers, cacheKey: `${receiverId}${piconPath}` }, isVerified };
 }

@@ -13,26 +13,20 @@ export function useReceiverRecovery(receiverId: string | null): void {
   const { network } = useServices();
   const isOffline = useIsReceiverOffline(receiverId);
 
-  useEffect(() => {
-    if (receiverId === null) return;
-    manager.checkReceiver(receiverId);
+  useEffect(() => network.subscribe(manager.handleNetworkChange), [manager, network]);
 
-    const reconnect = (): void => {
-      manager.handleNetworkChange();
-      manager.checkReceiver(receiverId);
-    };
-    const unsubscribeFromNetwork = network.subscribe(reconnect);
-    // A suspended app gets no network events. `inactive` alone, as under a system dialog, loses none.
-    let wasInBackground = AppState.currentState === 'background';
-    const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active' && wasInBackground) reconnect();
-      if (appState !== 'inactive') wasInBackground = appState === 'background';
+  useEffect(() => {
+    manager.setInBackground(AppState.currentState === 'background');
+    const subscription = AppState.addEventListener('change', (appState) => {
+      // `inactive` alone, as under a system dialog, loses no network event.
+      if (appState !== 'inactive') manager.setInBackground(appState === 'background');
     });
-    return () => {
-      unsubscribeFromNetwork();
-      appStateSubscription.remove();
-    };
-  }, [manager, network, receiverId]);
+    return () => subscription.remove();
+  }, [manager]);
+
+  useEffect(() => {
+    if (receiverId !== null) manager.checkReceiver(receiverId);
+  }, [manager, receiverId]);
 
   useEffect(() => {
     if (receiverId === null || !isOffline) return;

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readFileSync, writeFileSync } from 'node:fs';
 
 import { openNodeDatabase } from '../../../dev/fakes/node-database';
+import { TEST_LOGIN } from '../../../dev/test-logins';
 import { findCard } from '../../../tests/support/channel-list';
 import { createAppWithReceiver } from '../../../tests/support/receivers';
 import { createTestApp } from '../../../tests/support/test-app';
@@ -9,16 +10,15 @@ import { createTestApp } from '../../../tests/support/test-app';
 const DAMAGED_CONTENT =
   'This is not an SQLite file, although it is long enough for a header.'.repeat(9);
 
-/** An app that opens its database file itself, as on a phone. */
-async function createAppWithDatabaseFile() {
-  const app = await createTestApp();
+/** Lets the app open its database file itself, as on a phone. */
+async function releaseDatabase(app) {
   await app.database.close();
   app.services.openDatabase = () => openNodeDatabase(app.services.databasePath);
-  return app;
 }
 
 async function launchWithDamagedDatabase() {
-  const app = await createAppWithDatabaseFile();
+  const app = await createTestApp();
+  await releaseDatabase(app);
   const intactContent = readFileSync(app.services.databasePath);
   writeFileSync(app.services.databasePath, DAMAGED_CONTENT);
   await app.launch();
@@ -48,6 +48,19 @@ describe('a database that fails to open', () => {
     fireEvent.press(await screen.findByRole('button', { name: 'Reset' }));
 
     expect(await screen.findByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
+  });
+
+  it('leaves no password in the keychain after a reset', async () => {
+    const { app } = await createAppWithReceiver({ receiver: { webLogin: TEST_LOGIN } });
+    await releaseDatabase(app);
+    writeFileSync(app.services.databasePath, DAMAGED_CONTENT);
+    await app.launch();
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Reset app data' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Reset' }));
+
+    await screen.findByRole('heading', { name: 'Add your receiver' });
+    expect([...app.services.secretStorage.secrets.values()]).toEqual([]);
   });
 
   it('asks for an update when a later release wrote it', async () => {

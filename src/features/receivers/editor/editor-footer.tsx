@@ -29,7 +29,7 @@ export function EditorFooter({ actions }: { actions: EditorActions }): ReactNode
             <TestResultCard
               key={result.location}
               result={result}
-              showsLocation={testResults.length > 1}
+              isOneOfTwo={testResults.length > 1}
               onDisableStreamEncryption={() => actions.disableStreamEncryption(result.location)}
             />
           ))}
@@ -58,7 +58,7 @@ export function EditorFooter({ actions }: { actions: EditorActions }): ReactNode
 const styles = StyleSheet.create({
   // With the keyboard open or large text the results scroll, and the fields keep their room.
   footer: {
-    maxHeight: '62%',
+    maxHeight: '68%',
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

@@ -5,17 +5,20 @@ import { ActionButton } from '@/components/action-button';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { TintGradient } from '@/components/tint-gradient';
+import type { ReceiverInfo } from '@/enigma2/types';
+import { joinDetails } from '@/locales/join-details';
 import { translate } from '@/locales/translate';
 import { darkColors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
 import { channelTints } from '@/theme/tints';
 
-import { describeReceiverError, type ErrorDescription } from '../describe-receiver-error';
-import { isUnreachableError } from '../receiver-status';
+import type { ErrorDescription } from '../describe-receiver-error';
 import type { AddressTestResult } from './address-test';
-import { describeStreamPortProblem } from './describe-test-result';
+import { describeStreamPortNote, describeTestProblem } from './describe-test-result';
 
 const DISC_SIZE = 44;
+const COMPACT_DISC_SIZE = 28;
+const ICON_TO_DISC_RATIO = 0.6;
 
 const APPEARANCES = {
   success: { tint: channelTints[2], disc: darkColors.successText, icon: 'checkmark' },
@@ -25,8 +28,15 @@ const APPEARANCES = {
 
 interface TestResultCardProps {
   result: AddressTestResult;
-  showsLocation: boolean;
+  /** Names the location, and is compact so that both cards fit a small phone. */
+  isOneOfTwo: boolean;
   onDisableStreamEncryption(): void;
+}
+
+interface ConnectedTextProps {
+  title: string;
+  info: ReceiverInfo;
+  isCompact: boolean;
 }
 
 function ProblemText({ title, detail }: ErrorDescription): ReactNode {
@@ -38,49 +48,61 @@ function ProblemText({ title, detail }: ErrorDescription): ReactNode {
   );
 }
 
+function ConnectedText({ title, info, isCompact }: ConnectedTextProps): ReactNode {
+  const version = translate('receiverEditor.imageVersion', { version: info.imageVersion });
+  return (
+    <View style={styles.lines}>
+      <AppText variant="headingSmall">{title}</AppText>
+      {!isCompact && <AppText>{info.model}</AppText>}
+      <AppText variant="detailText" color="textSecondary">
+        {isCompact ? joinDetails(info.model, version) : version}
+      </AppText>
+    </View>
+  );
+}
+
 export function TestResultCard({
   result,
-  showsLocation,
+  isOneOfTwo,
   onDisableStreamEncryption,
 }: TestResultCardProps): ReactNode {
   const { info, error, location, streamPort } = result;
-  const isHostSilent = streamPort === 'unreachable' && isUnreachableError(error);
-  const streamProblem = isHostSilent ? null : describeStreamPortProblem(result);
-  const { tint, disc, icon } =
-    APPEARANCES[error ? 'failure' : streamProblem ? 'warning' : 'success'];
+  const problem = describeTestProblem(result);
+  const streamPortNote = describeStreamPortNote(result);
+  const { tint, disc, icon } = APPEARANCES[error ? 'failure' : problem ? 'warning' : 'success'];
+  const discSize = isOneOfTwo ? COMPACT_DISC_SIZE : DISC_SIZE;
+  const addLocation = (title: string): string =>
+    isOneOfTwo ? joinDetails(translate(`receiverEditor.locations.${location}`), title) : title;
 
   return (
-    <TintGradient tint={tint} fadeTo={darkColors.surfaceLow} style={styles.card}>
+    <TintGradient
+      tint={tint}
+      fadeTo={darkColors.surfaceLow}
+      style={[styles.card, isOneOfTwo && styles.compactCard]}
+    >
       <View accessible role="alert" aria-live="polite" style={styles.summary}>
-        <View style={[styles.disc, { backgroundColor: disc }]}>
-          <Icon name={icon} size={26} color="actionText" />
+        <View style={[styles.disc, { width: discSize, height: discSize, backgroundColor: disc }]}>
+          <Icon name={icon} size={discSize * ICON_TO_DISC_RATIO} color="actionText" />
         </View>
         <View style={styles.texts}>
-          {showsLocation && (
-            <AppText variant="groupLabel" color="textSecondary">
-              {translate(`receiverEditor.locations.${location}`)}
-            </AppText>
+          {info && (
+            <ConnectedText
+              title={addLocation(translate('receiverEditor.connected'))}
+              info={info}
+              isCompact={isOneOfTwo}
+            />
           )}
-          {info ? (
-            <View style={styles.lines}>
-              <AppText variant="headingSmall">{translate('receiverEditor.connected')}</AppText>
-              <AppText>{info.model}</AppText>
-              <AppText variant="detailText" color="textSecondary">
-                {translate('receiverEditor.imageVersion', { version: info.imageVersion })}
-              </AppText>
-            </View>
-          ) : (
-            <ProblemText {...describeReceiverError(error)} />
+          {problem && (
+            <ProblemText {...problem} title={info ? problem.title : addLocation(problem.title)} />
           )}
-          {streamProblem && <ProblemText {...streamProblem} />}
-          {error && streamPort === 'ok' && (
+          {streamPortNote && (
             <AppText variant="detailText" color="textSecondary">
-              {translate('receiverEditor.onlyWebPortFailed')}
+              {streamPortNote}
             </AppText>
           )}
         </View>
       </View>
-      {streamPort === 'plainHttpOnly' && (
+      {info && streamPort === 'plainHttpOnly' && (
         <ActionButton
           variant="outlined"
           isCompact
@@ -94,14 +116,9 @@ export function TestResultCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.tinted },
+  compactCard: { gap: spacing.sm, padding: spacing.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  disc: {
-    width: DISC_SIZE,
-    height: DISC_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.round,
-  },
+  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
   texts: { flex: 1, gap: spacing.sm },
   lines: { gap: 1 },
 });
