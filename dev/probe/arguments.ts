@@ -4,8 +4,10 @@ import { z } from 'zod';
 
 import { parseServiceReference } from '@/enigma2/service-reference';
 import type { ReceiverConnection } from '@/enigma2/types';
+import { parseHostInput } from '@/features/receivers/editor/host-input';
+import { DEFAULT_PORTS } from '@/features/receivers/receiver';
 
-const USAGE =
+export const USAGE =
   'Usage: npm run probe -- --host HOST [--web-port PORT] [--https] [--username NAME --password PASSWORD] ' +
   'get-about | list-bouquets tv|radio | list-channels REFERENCE | list-recordings DIRECTORY';
 
@@ -15,7 +17,6 @@ const commandSchema = z.union([
   z.tuple([z.literal('list-channels'), z.string().trim().refine(parseServiceReference)]),
   z.tuple([z.literal('list-recordings'), z.string().startsWith('/')]),
 ]);
-const hostSchema = z.union([z.ipv6(), z.string().regex(/^(?:[\w.-]+|\[[\da-f:.]+\])$/i)]);
 const portSchema = z.coerce.number().int().min(1).max(65535);
 
 export type ProbeCommand = z.infer<typeof commandSchema>;
@@ -36,17 +37,22 @@ export function parseArguments(args: string[]): {
       password: { type: 'string' },
     },
   });
-  const useHttps = values.https ?? false;
-  const webPort = values['web-port'] ?? (useHttps ? 443 : 80);
+  const hostInput = parseHostInput(values.host ?? '');
+  if (!hostInput) throw new Error('--host must be a host name, an IP address or a URL');
+  const { username = null, password = null } = { ...hostInput, ...values };
+  if (password && !username) throw new Error('--password needs --username');
+  const useHttps = values.https ?? hostInput.useHttps ?? false;
+  const webPort =
+    values['web-port'] ?? hostInput.webPort ?? DEFAULT_PORTS[useHttps ? 'https' : 'http'];
   return {
     connection: {
-      host: validate(hostSchema, values.host?.trim(), '--host must be a host name or IP address'),
+      host: hostInput.host,
       webPort: validate(portSchema, webPort, '--web-port must be between 1 and 65535'),
       useHttps,
-      username: values.username ?? null,
-      password: values.password ?? null,
+      username,
+      password,
       // No command opens a stream.
-      streamPort: 8001,
+      streamPort: DEFAULT_PORTS.stream,
       streamUsesHttps: false,
       streamAuth: false,
     },
@@ -56,6 +62,6 @@ export function parseArguments(args: string[]): {
 
 function validate<Value>(schema: z.ZodType<Value>, value: unknown, message: string): Value {
   const result = schema.safeParse(value);
-  if (!result.success) throw new Error(`${message}. ${USAGE}`);
+  if (!result.success) throw new Error(message);
   return result.data;
 }

@@ -73,9 +73,20 @@ describe.each(['openwebif', 'dreambox'] as const)('%s', (mode) => {
   });
 });
 
+it('reads a pasted URL as the editor does', async () => {
+  const { receiver } = await startClient();
+  expect(await runProbe(['--host', `${receiver.webUrl}/web/about`, 'get-about'])).toMatchObject({
+    exitCode: 0,
+    output: { model: 'Orbis S2 4K' },
+  });
+});
+
 it.each([
   [['get-about'], '--host'],
-  [['--host', 'http://127.0.0.1/', 'get-about'], '--host'],
+  [['--host', 'living room', 'get-about'], '--host'],
+  [['--host', '127.0.0.1', '--password', 'secret', 'get-about'], '--password'],
+  [['--host', '127.0.0.1', '--verbose', 'get-about'], 'Unknown option'],
+  [['--host', '127.0.0.1'], 'The command'],
   [['--host', '127.0.0.1', '--web-port', '0', 'get-about'], '--web-port'],
   [['--host', '127.0.0.1', 'list-bouquets', 'movies'], 'The command'],
 ])('rejects the arguments %j', async (args, start) => {

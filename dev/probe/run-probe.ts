@@ -1,7 +1,7 @@
 import { createReceiverClient } from '@/enigma2/receiver-client';
 import { isReceiverError } from '@/enigma2/receiver-error';
 
-import { parseArguments } from './arguments';
+import { parseArguments, USAGE } from './arguments';
 import { runCommand } from './commands';
 
 export interface ProbeResult {
@@ -14,13 +14,13 @@ export async function runProbe(args: string[]): Promise<ProbeResult> {
   try {
     probeArguments = parseArguments(args);
   } catch (error) {
-    return createFailure('usage', (error as Error).message);
+    return createFailure('usage', `${(error as Error).message}\n${USAGE}`);
   }
   try {
     const client = createReceiverClient(probeArguments.connection);
     return { exitCode: 0, output: await runCommand(client, probeArguments.command) };
   } catch (error) {
-    if (!isReceiverError(error)) throw error;
+    if (!isReceiverError(error)) return createFailure('unknown', String(error));
     const hasDetail = error.kind !== 'refused' && error.receiverText !== null;
     return createFailure(
       error.kind,
