@@ -14,10 +14,6 @@ export async function openCell(labelPattern: RegExp): Promise<void> {
   fireEvent.press(await findCell(labelPattern));
 }
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 export function scrollGuide(contentOffset: { x: number } | { y: number }): void {
   const testId = 'x' in contentOffset ? 'guide-time-scroll' : 'guide-channel-scroll';
   fireEvent.scroll(screen.getByTestId(testId), { nativeEvent: { contentOffset } });

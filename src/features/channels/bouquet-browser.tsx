@@ -36,13 +36,13 @@ export function BouquetBrowser({ receiverId, kind, result }: BouquetBrowserProps
         <IconButton
           icon="search-outline"
           label={translate('channels.search')}
-          onPress={() => router.push({ pathname: '/search', params: { kind } })}
+          onPress={() => router.navigate({ pathname: '/search', params: { kind } })}
         />
         <IconButton
           icon="calendar-outline"
           label={translate('channels.guide')}
           onPress={() =>
-            router.push({ pathname: '/guide', params: { kind, bouquet: bouquet?.reference } })
+            router.navigate({ pathname: '/guide', params: { kind, bouquet: bouquet?.reference } })
           }
         />
       </ReceiverTabHeader>

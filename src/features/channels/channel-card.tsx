@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { MediaCard } from '@/components/media-card';
@@ -14,6 +14,10 @@ import { spacing } from '@/theme/metrics';
 import { ChannelLogo } from './channel-logo';
 import { ChannelStatusLabel, describeChannelStatus, type ChannelStatus } from './channel-status';
 import { getEventProgress, getRemainingSec, getSchedule } from './event-timing';
+
+// The status wraps to its own line when it would leave the name less than this.
+const MIN_NAME_WIDTH = 64;
+const LARGE_FONT_SCALE = 1.3;
 
 interface ChannelCardProps {
   receiverId: string;
@@ -43,6 +47,7 @@ export function ChannelCard({
   isOffline,
   onPress,
 }: ChannelCardProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const isPlaying = useIsChannelPlaying(receiverId, channel.serviceKey);
   const status = getStatus(channel, isPlaying, isTunerBusy && !isOffline);
   const isDimmed = isOffline || status === 'tunerBusy' || status === 'unsupported';
@@ -78,14 +83,18 @@ export function ChannelCard({
           weight={now ? '500' : '700'}
           color={now && !isDimmed ? 'textSecondary' : primaryColor}
           numberOfLines={now ? 1 : 2}
-          style={styles.flexibleText}
+          style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
         >
           {channel.name}
         </AppText>
         <ChannelStatusLabel status={status} timeLeft={timeLeft} />
       </View>
       {now && (
-        <AppText variant="headingSmall" color={primaryColor} numberOfLines={1}>
+        <AppText
+          variant="headingSmall"
+          color={primaryColor}
+          numberOfLines={fontScale > LARGE_FONT_SCALE ? 2 : 1}
+        >
           {now.title}
         </AppText>
       )}
@@ -97,7 +106,7 @@ export function ChannelCard({
         />
       )}
       {next && (
-        <View style={[styles.line, styles.nextLine]}>
+        <View style={styles.nextLine}>
           <AppText variant="captionText" color="textTertiary">
             {formatTime(next.startMs)}
           </AppText>
@@ -105,7 +114,7 @@ export function ChannelCard({
             variant="captionText"
             color="textTertiary"
             numberOfLines={1}
-            style={styles.flexibleText}
+            style={styles.nextTitle}
           >
             {next.title}
           </AppText>
@@ -116,9 +125,9 @@ export function ChannelCard({
 }
 
 const styles = StyleSheet.create({
-  // With large text the status wraps to its own line instead of displacing the name.
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  nextLine: { marginTop: spacing.xs },
-  flexibleText: { flexGrow: 1, flexShrink: 1, flexBasis: 56 },
+  name: { flexGrow: 1, flexShrink: 1 },
+  nextLine: { flexDirection: 'row', columnGap: 6, marginTop: spacing.xs },
+  nextTitle: { flex: 1 },
   progress: { marginTop: spacing.xs, marginBottom: 1 },
 });

@@ -4,7 +4,13 @@ import { getServiceKey } from '@/enigma2/service-reference';
 import type { Bouquet } from '@/enigma2/types';
 
 import { createSubBouquet, type BouquetChannel } from './bouquet-channel';
-import { BOUQUETS_LIST_NAME, CHANNELS_LIST_NAME } from './channel-queries';
+import {
+  BOUQUETS_LIST_NAME,
+  buildBouquetsQuery,
+  buildChannelsQuery,
+  CHANNELS_LIST_NAME,
+} from './channel-queries';
+import type { CacheFill, ListLoader } from './fill-list-cache';
 import { readCachedLists } from './list-cache';
 import { bouquetKindSchema, bouquetListSchema, channelListSchema } from './list-schemas';
 
@@ -42,3 +48,23 @@ export async function findCachedChannel(
   const directory = await readChannelDirectory(database, receiverId);
   return directory.find(({ channel }) => channel.serviceKey === serviceKey) ?? null;
 }
+
+async function loadAllBouquets(loadList: ListLoader): Promise<void> {
+  const bouquetRefs = new Set<string>();
+  for (const kind of bouquetKindSchema.options) {
+    const bouquets = await loadList(buildBouquetsQuery(kind));
+    for (const { reference } of bouquets ?? []) bouquetRefs.add(reference);
+  }
+  // The iteration also visits the sub-bouquets that it adds, each once.
+  for (const bouquetRef of bouquetRefs) {
+    const channels = await loadList(buildChannelsQuery(bouquetRef));
+    for (const { kind, serviceRef } of channels ?? []) {
+      if (kind === 'bouquet') bouquetRefs.add(serviceRef);
+    }
+  }
+}
+
+export const CHANNEL_CACHE_FILL: CacheFill = {
+  maxAgeMs: 24 * 60 * 60_000,
+  loadLists: loadAllBouquets,
+};

@@ -5,6 +5,15 @@ export interface Schedule {
   upcoming: EpgEvent[];
 }
 
+/** Identifies an event across responses. Event IDs are reused, so it has the start instead. */
+export function getEventKey({ serviceKey, startMs }: EpgEvent): string {
+  return `${serviceKey}:${startMs}`;
+}
+
+export function isEventRunning({ startMs, endMs }: EpgEvent, nowMs: number): boolean {
+  return startMs <= nowMs && nowMs < endMs;
+}
+
 /** The elapsed fraction of the event, from 0 to 1. */
 export function getEventProgress(event: EpgEvent, nowMs: number): number {
   if (nowMs >= event.endMs) return 1;
@@ -22,7 +31,7 @@ export function listNowNextEvents(entry: NowNext | undefined): EpgEvent[] {
 
 /** Splits `events`, which are in start order, at `nowMs`. Of overlapping events the later wins. */
 export function getSchedule(events: EpgEvent[], nowMs: number): Schedule {
-  const runningEvents = events.filter((event) => event.startMs <= nowMs && nowMs < event.endMs);
+  const runningEvents = events.filter((event) => isEventRunning(event, nowMs));
   return {
     now: runningEvents.at(-1) ?? null,
     upcoming: events.filter((event) => event.startMs > nowMs),

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
+import { CardStrip } from '@/components/card-strip';
 import { GroupHeader } from '@/components/group-header';
 import { MEDIA_CARD_TILE_WIDTH } from '@/components/media-card';
 import { Touchable } from '@/components/touchable';
@@ -32,12 +33,7 @@ export function RecentChannels({
   return (
     <View style={styles.section}>
       <GroupHeader title={translate(`channels.recentlyWatched.${kind}`)} style={styles.header} />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.strip}
-        contentContainerStyle={styles.tiles}
-      >
+      <CardStrip>
         {entries.map((entry) => (
           <Touchable
             key={entry.channel.serviceKey}
@@ -56,7 +52,7 @@ export function RecentChannels({
             </AppText>
           </Touchable>
         ))}
-      </ScrollView>
+      </CardStrip>
     </View>
   );
 }
@@ -64,8 +60,6 @@ export function RecentChannels({
 const styles = StyleSheet.create({
   section: { paddingBottom: spacing.md },
   header: { paddingTop: 0 },
-  strip: { marginHorizontal: -spacing.md },
-  tiles: { gap: spacing.sm, paddingHorizontal: spacing.md },
   tile: { width: MEDIA_CARD_TILE_WIDTH, gap: spacing.xs },
   logo: { height: 58, borderRadius: radii.card },
 });

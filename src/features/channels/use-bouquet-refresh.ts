@@ -6,7 +6,7 @@ import type { RefreshControls } from '@/features/receivers/use-cached-receiver-q
 import { useIsReceiverOffline } from '@/features/receivers/use-receivers';
 
 import { BOUQUETS_LIST_NAME, NOW_NEXT_LIST_NAME } from './channel-queries';
-import { FILL_KEY } from './use-channel-directory';
+import { CACHE_FILL_KEY } from './use-cache-fill';
 import { PICON_KEY } from './use-channel-picon';
 import { UNTUNABLE_SERVICES_KEY } from './use-tuner-availability';
 
@@ -34,7 +34,7 @@ export function useBouquetRefresh(
       [NOW_NEXT_LIST_NAME, bouquetRef],
       [UNTUNABLE_SERVICES_KEY, bouquetRef],
       [PICON_KEY],
-      [FILL_KEY],
+      [CACHE_FILL_KEY],
     ];
     for (const key of dependentKeys) {
       queryClient.invalidateQueries({ queryKey: getReceiverQueryKey(receiverId, ...key) });

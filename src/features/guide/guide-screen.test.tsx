@@ -10,9 +10,9 @@ import {
   getClockOffsetSec,
   listRequestedWindows,
   openCell,
-  pressButton,
   scrollGuide,
 } from '../../../tests/support/guide';
+import { pressButton } from '../../../tests/support/player';
 import { createAppWithReceiver, launchWithReceiver } from '../../../tests/support/receivers';
 import { createTestApp } from '../../../tests/support/test-app';
 

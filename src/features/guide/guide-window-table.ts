@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { SqlExecutor } from '@/database/database';
 import type { EpgEvent, EpgListing, EpgWindow } from '@/enigma2/types';
+import { getEventKey } from '@/features/channels/event-timing';
 import { epgEventSchema } from '@/features/channels/list-schemas';
 import type { CacheEntry } from '@/features/receivers/receiver-query';
 
@@ -79,7 +80,7 @@ export async function readCachedEvents(
   );
   const events = new Map<string, EpgEvent>();
   for (const event of rows.flatMap((row) => parseListing(row.listingJson)?.events ?? [])) {
-    if (event.endMs > nowMs) events.set(`${event.serviceKey}:${event.startMs}`, event);
+    if (event.endMs > nowMs) events.set(getEventKey(event), event);
   }
   return [...events.values()].sort((first, second) => first.startMs - second.startMs);
 }

@@ -37,7 +37,8 @@ export function Breadcrumb({ ancestors, current, onAncestorPress }: BreadcrumbPr
 
 const styles = StyleSheet.create({
   line: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -1,7 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
+import { CardStrip } from '@/components/card-strip';
 import { getRecordingKey } from '@/enigma2/recording-paths';
 import { useSavedPositions } from '@/features/now-playing/saved-positions';
 import { translate } from '@/locales/translate';
@@ -41,16 +42,11 @@ export function ContinueWatching({ receiverId }: { receiverId: string }): ReactE
       <AppText role="heading" variant="headingMedium" style={styles.heading}>
         {translate('recordings.continueWatching')}
       </AppText>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.strip}
-        contentContainerStyle={styles.cards}
-      >
+      <CardStrip>
         {entries.map((entry) => (
           <ContinueWatchingCard key={entry.position.sourceId} receiverId={receiverId} {...entry} />
         ))}
-      </ScrollView>
+      </CardStrip>
     </View>
   );
 }
@@ -58,6 +54,4 @@ export function ContinueWatching({ receiverId }: { receiverId: string }): ReactE
 const styles = StyleSheet.create({
   section: { gap: spacing.md, paddingBottom: spacing.md },
   heading: { paddingHorizontal: spacing.xs },
-  strip: { marginHorizontal: -spacing.md },
-  cards: { gap: 10, paddingHorizontal: spacing.md },
 });

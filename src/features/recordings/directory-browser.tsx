@@ -68,7 +68,8 @@ export function DirectoryBrowser({
 
   return (
     <CardList
-      key={navigation.current.path}
+      // Another directory or order starts at the top.
+      key={`${sortOrder}:${navigation.current.path}`}
       data={recordings}
       keyExtractor={({ filePath }) => filePath}
       renderItem={({ item }) => (

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
+import { CardStrip } from '@/components/card-strip';
 import type { RecordingDirectory, RecordingListing } from '@/enigma2/types';
 import { translate } from '@/locales/translate';
 import { spacing } from '@/theme/metrics';
@@ -45,12 +46,7 @@ export function DirectoryHeader({
         )}
       </View>
       {subdirectories.length + otherLocations.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.strip}
-          contentContainerStyle={styles.chips}
-        >
+        <CardStrip style={styles.chips}>
           {subdirectories.map((directory) => (
             <DirectoryChip
               key={directory.path}
@@ -67,7 +63,7 @@ export function DirectoryHeader({
               onPress={() => navigation.openLocation(location)}
             />
           ))}
-        </ScrollView>
+        </CardStrip>
       )}
     </View>
   );
@@ -76,10 +72,10 @@ export function DirectoryHeader({
 const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     paddingHorizontal: spacing.xs,
   },
-  strip: { marginHorizontal: -spacing.md, marginBottom: 10 },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.md },
+  chips: { marginBottom: 10 },
 });

@@ -84,7 +84,7 @@ export function RecordingCard({
         <AppText
           variant="headingSmall"
           color={isDimmed ? 'textTertiary' : 'textPrimary'}
-          numberOfLines={1}
+          numberOfLines={2}
         >
           {recording.title}
         </AppText>
@@ -92,7 +92,7 @@ export function RecordingCard({
           <AppText
             variant="detailText"
             color={isDimmed ? 'textTertiary' : 'textSecondary'}
-            numberOfLines={1}
+            numberOfLines={2}
           >
             {channelAndDuration}
           </AppText>

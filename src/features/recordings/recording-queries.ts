@@ -1,26 +1,22 @@
 import { z } from 'zod';
 
-import type { SqlExecutor } from '@/database/database';
-import type { ReceiverClient } from '@/enigma2/receiver-client';
 import { normalizeFilePath } from '@/enigma2/recording-paths';
-import type { Recording, RecordingDirectory, RecordingListing } from '@/enigma2/types';
+import type { RecordingDirectory, RecordingListing } from '@/enigma2/types';
 import type { ListQuery } from '@/features/channels/channel-queries';
-import { createListCache, readCachedLists } from '@/features/channels/list-cache';
+import { createListCache } from '@/features/channels/list-cache';
 
-import { getParentDirectory, listRootLocations } from './directories';
+import { listRootLocations } from './root-locations';
 
 export const RECORDINGS_KEY = 'recordings';
 
 // Each request can spin up the receiver's disk.
 const STALE_TIME_MS = 60_000;
-// Bounds the walk when a symbolic link makes the tree cyclic.
-const MAX_DIRECTORY_COUNT = 300;
 
 const directoriesSchema: z.ZodType<RecordingDirectory[]> = z.array(
   z.object({ name: z.string(), path: z.string() }),
 );
 
-const listingSchema: z.ZodType<RecordingListing> = z.compile(
+export const listingSchema: z.ZodType<RecordingListing> = z.compile(
   z.object({
     directories: directoriesSchema,
     recordings: z.array(
@@ -54,44 +50,4 @@ export function buildListingQuery(directory: string): ListQuery<RecordingListing
     cache: createListCache(RECORDINGS_KEY, normalizeFilePath(directory), listingSchema),
     staleTimeMs: STALE_TIME_MS,
   };
-}
-
-/** The recordings of every cached directory that its cached ancestors still list. */
-export async function readCachedRecordings(
-  database: SqlExecutor,
-  receiverId: string,
-): Promise<Recording[]> {
-  const listings = await readCachedLists(database, receiverId, RECORDINGS_KEY, listingSchema);
-
-  function isStillListed(directory: string): boolean {
-    const parent = getParentDirectory(directory);
-    const siblings = parent === directory ? undefined : listings.get(parent)?.directories;
-    if (!siblings) return true;
-    return (
-      siblings.some(({ path }) => normalizeFilePath(path) === directory) && isStillListed(parent)
-    );
-  }
-
-  return [...listings].flatMap(([directory, { recordings }]) =>
-    isStillListed(directory) ? recordings : [],
-  );
-}
-
-/** Caches every directory of every location, with one request at a time. */
-export async function fillRecordingCache(
-  database: SqlExecutor,
-  receiverId: string,
-  client: ReceiverClient,
-  signal: AbortSignal,
-): Promise<void> {
-  const locations = await LOCATIONS_QUERY.fetchData(client, signal);
-  const directories = locations.map(({ path }) => path);
-  // The iteration also visits the subdirectories that it appends.
-  for (const directory of directories) {
-    const query = buildListingQuery(directory);
-    const data = await query.fetchData(client, signal);
-    await query.cache.write(database, receiverId, { data, fetchedAtMs: Date.now() });
-    const remainingCount = Math.max(0, MAX_DIRECTORY_COUNT - directories.length);
-    directories.push(...data.directories.slice(0, remainingCount).map(({ path }) => path));
-  }
 }

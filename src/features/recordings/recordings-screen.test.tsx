@@ -3,11 +3,14 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { savePosition } from '@/features/now-playing/saved-positions';
 
 import { createRecording } from '../../../dev/receiver/recordings/recording';
+import { pressAndroidBack } from '../../../tests/support/android-back';
 import { findCard, pullToRefresh, RECEIVER_MODES } from '../../../tests/support/channel-list';
 import { advanceClock, installSkippableClock } from '../../../tests/support/clock';
+import { describeOnPlatform } from '../../../tests/support/platform';
 import {
   launchAndPlay,
   pressButton,
+  pressCard,
   selectOption,
   waitForPlayback,
 } from '../../../tests/support/player';
@@ -99,6 +102,42 @@ it('returns to an ancestor through the breadcrumb', async () => {
   fireEvent.press(await screen.findByRole('link', { name: 'Hard disk' }));
 
   expect(await findCard(/^Dunes,/)).toBeOnTheScreen();
+});
+
+describeOnPlatform('android', () => {
+  const recordings = [createFilm('Dunes'), createFilm('Series/Pilot')];
+
+  it('opens the parent directory on Back', async () => {
+    await launchWithRecordings(recordings);
+    await pressButton('Open Series');
+    await findCard(/^Pilot,/);
+
+    await pressAndroidBack();
+
+    expect(await findCard(/^Dunes,/)).toBeOnTheScreen();
+  });
+
+  it('stays in the subdirectory when Back closes the Player', async () => {
+    await launchWithRecordings(recordings);
+    await pressButton('Open Series');
+    await pressCard('Pilot');
+    await waitForPlayback();
+
+    await pressAndroidBack();
+
+    expect(await screen.findByRole('heading', { name: 'Series' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Pause' })).not.toBeOnTheScreen();
+  });
+});
+
+it('offers a new location after a refresh', async () => {
+  const { receiver } = await launchWithReceiver({ url, receiver: { locations: [ROOT] } });
+  await findCard(/^The Harbour Inspector,/);
+  receiver.setOptions({ locations: [ROOT, '/media/usb/movie/'] });
+
+  await pullToRefresh();
+
+  expect(await screen.findByRole('button', { name: 'Open USB drive' })).toBeOnTheScreen();
 });
 
 it('shows each cached directory while the receiver is offline', async () => {

@@ -30,7 +30,7 @@ export function RecordingsScreen(): ReactElement {
               <IconButton
                 icon="search-outline"
                 label={translate('channels.search')}
-                onPress={() => router.push({ pathname: '/search', params: { kind: 'movies' } })}
+                onPress={() => router.navigate({ pathname: '/search', params: { kind: 'movies' } })}
               />
             </>
           )}

@@ -3,13 +3,14 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 
 import type { RecordingListing } from '@/enigma2/types';
+import { PICON_KEY } from '@/features/channels/use-channel-picon';
 import { getReceiverQueryKey } from '@/features/receivers/receiver-query-keys';
 import {
   useCachedReceiverQuery,
   type ReceiverQueryResult,
 } from '@/features/receivers/use-cached-receiver-query';
 
-import { buildListingQuery, RECORDINGS_KEY } from './recording-queries';
+import { buildListingQuery, LOCATIONS_QUERY, RECORDINGS_KEY } from './recording-queries';
 import { invalidateCachedRecordings } from './use-cached-recordings';
 
 /** One directory, requested when it or its tab is opened and never polled. */
@@ -35,5 +36,12 @@ export function useListing(
     if (listing) invalidateCachedRecordings(queryClient, receiverId);
   }, [queryClient, receiverId, listing]);
 
-  return result;
+  async function refresh(): Promise<void> {
+    await result.refresh();
+    for (const key of [LOCATIONS_QUERY.key, [PICON_KEY]]) {
+      queryClient.invalidateQueries({ queryKey: getReceiverQueryKey(receiverId, ...key) });
+    }
+  }
+
+  return { ...result, refresh };
 }

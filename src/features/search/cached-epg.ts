@@ -1,12 +1,10 @@
 import type { SqlExecutor } from '@/database/database';
 import type { EpgListing } from '@/enigma2/types';
 import { NOW_NEXT_LIST_NAME } from '@/features/channels/channel-queries';
-import { listNowNextEvents } from '@/features/channels/event-timing';
+import { getEventKey, listNowNextEvents } from '@/features/channels/event-timing';
 import { readCachedLists } from '@/features/channels/list-cache';
 import { nowNextListingSchema } from '@/features/channels/list-schemas';
 import { readCachedEvents } from '@/features/guide/guide-window-table';
-
-import { getEventKey } from './programme-index';
 
 /** The events that the guide and the channel lists have cached, each once. */
 export async function readCachedEpg(

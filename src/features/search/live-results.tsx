@@ -4,6 +4,7 @@ import { GroupHeader } from '@/components/group-header';
 import type { BouquetKind } from '@/enigma2/types';
 import { getRemoteNumber, type BouquetChannel } from '@/features/channels/bouquet-channel';
 import { ChannelCard } from '@/features/channels/channel-card';
+import { getEventKey } from '@/features/channels/event-timing';
 import { usePlayerActions } from '@/features/now-playing/use-player-actions';
 import { useIsReceiverOffline } from '@/features/receivers/use-receivers';
 import { EventSheet } from '@/features/timers/event-sheet';
@@ -12,7 +13,7 @@ import { useActiveTimers } from '@/features/timers/use-active-timers';
 import { translate } from '@/locales/translate';
 
 import { ProgrammeCard } from './programme-card';
-import { getEventKey, type Programme } from './programme-index';
+import type { Programme } from './programme-index';
 import { ResultList } from './result-list';
 import { MAX_RESULT_COUNT } from './search-index';
 import type { SearchResults } from './use-search-results';

@@ -6,9 +6,9 @@ import { MediaCard } from '@/components/media-card';
 import { ProgressBar } from '@/components/progress-bar';
 import { ChannelLogo } from '@/features/channels/channel-logo';
 import { getEventProgress } from '@/features/channels/event-timing';
+import { describeAirTime } from '@/features/timers/describe-air-time';
 import type { ActiveTimer } from '@/features/timers/event-timer';
 import { TimerIcon } from '@/features/timers/timer-icon';
-import { formatDay, formatTimeRange } from '@/locales/format-date';
 import { translate } from '@/locales/translate';
 import { spacing } from '@/theme/metrics';
 
@@ -31,7 +31,7 @@ export function ProgrammeCard({
   isOffline,
   onPress,
 }: ProgrammeCardProps): ReactElement {
-  const airTime = `${formatDay(event.startMs, nowMs)}, ${formatTimeRange(event.startMs, event.endMs)}`;
+  const airTime = describeAirTime(event, nowMs);
   const timerState = timer && translate(`timers.state.${timer.state}`);
 
   return (
@@ -47,7 +47,7 @@ export function ProgrammeCard({
       <AppText
         variant="headingSmall"
         color={isOffline ? 'textTertiary' : 'textPrimary'}
-        numberOfLines={1}
+        numberOfLines={2}
       >
         {event.title}
       </AppText>

@@ -1,15 +1,12 @@
 import type { EpgEvent } from '@/enigma2/types';
 import type { BouquetChannel } from '@/features/channels/bouquet-channel';
+import { getEventKey } from '@/features/channels/event-timing';
 
 import type { ChannelIndex } from './channel-index';
 import { buildSearchIndex, filterIndex, MAX_RESULT_COUNT, type SearchIndex } from './search-index';
 
 export interface Programme extends BouquetChannel {
   event: EpgEvent;
-}
-
-export function getEventKey({ serviceKey, startMs }: EpgEvent): string {
-  return `${serviceKey}:${startMs}`;
 }
 
 function compareStarts(first: Programme, second: Programme): number {

@@ -36,7 +36,8 @@ export function ResultList<Row>({
 }: ResultListProps<Row>): ReactElement {
   const failedRequests = requests.filter((request) => getRequestError(request) !== null);
   const error = failedRequests[0] && getRequestError(failedRequests[0]);
-  const isPending = !error && requests.some(({ status }) => status === 'loading');
+  const isPending =
+    !isUnreachableError(error) && requests.some(({ status }) => status === 'loading');
   const listRef = useRef<FlashListRef<Row>>(null);
 
   useEffect(() => {

@@ -8,6 +8,7 @@ import {
   RECEIVER_MODES,
   selectTab,
 } from '../../../tests/support/channel-list';
+import { pressButton } from '../../../tests/support/player';
 import { createAppWithReceiver, launchWithReceiver } from '../../../tests/support/receivers';
 
 const url = '/search';
@@ -17,8 +18,12 @@ function createEventChannel(name: string, sid: number, title: string, startsInHo
   return createChannel({ name, sid, events: [{ id: sid, title, startSec, durationSec: 3600 }] });
 }
 
+function findSearchField() {
+  return screen.findByRole('searchbox', { name: 'Search' });
+}
+
 async function typeQuery(query: string) {
-  fireEvent.changeText(await screen.findByLabelText('Search'), query);
+  fireEvent.changeText(await findSearchField(), query);
 }
 
 describe.each(RECEIVER_MODES)('search on a receiver in %s mode', (mode) => {
@@ -102,7 +107,7 @@ describe.each(RECEIVER_MODES)('search on a receiver in %s mode', (mode) => {
 
   it('sends one EPG search for a series of keystrokes', async () => {
     const { receiver } = await launchWithReceiver({ receiver: { mode, lineup }, url });
-    const field = await screen.findByLabelText('Search');
+    const field = await findSearchField();
 
     fireEvent.changeText(field, 'ze');
     fireEvent.changeText(field, 'zeb');
@@ -131,6 +136,38 @@ describe.each(RECEIVER_MODES)('search on a receiver in %s mode', (mode) => {
     await selectTab('Radio · 1');
 
     expect(await findCard(/^Cadenza Classic/)).toBeOnTheScreen();
+  });
+
+  it('finds the channels of later bouquets when one is refused', async () => {
+    const tv = [
+      createBouquet('Favourites', [alpha]),
+      createBouquet('Regional', [south]),
+      createBouquet('Local', [nested]),
+    ];
+    const { receiver } = await launchWithReceiver({
+      receiver: { mode, lineup: { tv, radio: [] } },
+    });
+    await findCard(/^Alpha 2/);
+    // The first request lists the radio bouquets.
+    receiver.injectFault('getservices', { kind: 'delay', delayMs: 0 }, { count: 1 });
+    receiver.injectFault('getservices', { kind: 'status', status: 500 }, { count: 1 });
+    await pressButton('Search');
+
+    await typeQuery('nest');
+
+    expect(await findCard(/^Nested/)).toBeOnTheScreen();
+    expect(await screen.findByText('Receiver error 500')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['a subdirectory', 'A Winter in Lisbon'],
+    ['another location', 'Slow Rails'],
+  ])('finds a recording in %s that was never opened', async (_name, title) => {
+    await launchWithReceiver({ receiver: { mode }, url: '/search?kind=movies' });
+
+    await typeQuery(title);
+
+    expect(await findCard(new RegExp(`^${title},`))).toBeOnTheScreen();
   });
 
   it('finds a recording under Movies', async () => {
@@ -168,7 +205,28 @@ describe('search', () => {
     expect(await screen.findByText(/There are more results/)).toBeOnTheScreen();
   });
 
-  it('leaves the disk alone outside the Movies tab', async () => {
+  it('finds the recordings of other directories when one is refused', async () => {
+    const { app, receiver } = await createAppWithReceiver();
+    receiver.injectFault('movielist', { kind: 'status', status: 500 }, { count: 1 });
+    await app.launch('/search?kind=movies');
+
+    await typeQuery('slow rails');
+
+    expect(await findCard(/^Slow Rails,/)).toBeOnTheScreen();
+  });
+
+  it('closes with one Cancel after a double tap on Search', async () => {
+    await launchWithReceiver();
+    const searchButton = await screen.findByRole('button', { name: 'Search' });
+    fireEvent.press(searchButton);
+    fireEvent.press(searchButton);
+
+    await pressButton('Cancel');
+
+    expect(await findCard(/^Aurora One HD/)).toBeOnTheScreen();
+  });
+
+  it('requests no recordings outside the Movies tab', async () => {
     const { receiver } = await launchWithReceiver({ url });
 
     await typeQuery('harbour');

@@ -6,6 +6,7 @@ import { AppText } from '@/components/app-text';
 import { isPlayableKind } from '@/enigma2/channel-kind';
 import type { Channel, EpgEvent } from '@/enigma2/types';
 import { ChannelLogo } from '@/features/channels/channel-logo';
+import { getEventKey } from '@/features/channels/event-timing';
 import { translate } from '@/locales/translate';
 import { radii, spacing } from '@/theme/metrics';
 
@@ -64,7 +65,7 @@ export function EventDetails({
         )}
         {event && (timer || (isUnfinished && isRecordable)) && (
           <RecordControl
-            key={`${event.serviceKey}:${event.startMs}`}
+            key={getEventKey(event)}
             receiverId={receiverId}
             event={event}
             timer={timer}

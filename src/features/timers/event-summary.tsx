@@ -4,12 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { ProgressBar } from '@/components/progress-bar';
 import type { EpgEvent } from '@/enigma2/types';
-import { getEventProgress, getRemainingSec } from '@/features/channels/event-timing';
-import { formatDay, formatTimeRange } from '@/locales/format-date';
+import {
+  getEventProgress,
+  getRemainingSec,
+  isEventRunning,
+} from '@/features/channels/event-timing';
 import { formatDuration, formatMinutesLeft } from '@/locales/format-duration';
 import { translate } from '@/locales/translate';
 import { spacing } from '@/theme/metrics';
 
+import { describeAirTime } from './describe-air-time';
 import type { ActiveTimer } from './event-timer';
 import { TimerIcon } from './timer-icon';
 
@@ -27,19 +31,17 @@ function describeLength(event: EpgEvent, nowMs: number): string {
 
 /** When the event airs, and whether it is recorded. */
 export function EventSummary({ event, timer, nowMs }: EventSummaryProps): ReactElement {
-  const isRunning = event.startMs <= nowMs && nowMs < event.endMs;
-
   return (
     <View style={styles.summary}>
       <View style={styles.times}>
         <AppText variant="detailText" color="textSecondary">
-          {`${formatDay(event.startMs, nowMs)}, ${formatTimeRange(event.startMs, event.endMs)}`}
+          {describeAirTime(event, nowMs)}
         </AppText>
         <AppText variant="detailText" color="textSecondary">
           {describeLength(event, nowMs)}
         </AppText>
       </View>
-      {isRunning && <ProgressBar progress={getEventProgress(event, nowMs)} />}
+      {isEventRunning(event, nowMs) && <ProgressBar progress={getEventProgress(event, nowMs)} />}
       {timer && (
         <View style={styles.timer}>
           <TimerIcon timer={timer} />

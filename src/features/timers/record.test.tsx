@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createChannel, createIptvChannel } from '../../../dev/receiver/lineup/entries';
 import { RECEIVER_MODES } from '../../../tests/support/channel-list';
-import { createLineup, findCell, openCell, pressButton } from '../../../tests/support/guide';
+import { createLineup, findCell, openCell } from '../../../tests/support/guide';
+import { pressButton } from '../../../tests/support/player';
 import { createAppWithReceiver, launchWithReceiver } from '../../../tests/support/receivers';
 
 const NEXT_EVENT = /^The Night Desk, Aurora One HD/;

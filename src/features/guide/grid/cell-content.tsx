@@ -15,9 +15,10 @@ interface CellContentProps {
   cell: GuideCell;
   timer: ActiveTimer | undefined;
   isCurrent: boolean;
+  isDimmed: boolean;
 }
 
-export function CellContent({ cell, timer, isCurrent }: CellContentProps): ReactElement {
+export function CellContent({ cell, timer, isCurrent, isDimmed }: CellContentProps): ReactElement {
   const { event } = cell;
 
   if (cell.status === 'loading') {
@@ -35,10 +36,11 @@ export function CellContent({ cell, timer, isCurrent }: CellContentProps): React
       </AppText>
     );
   }
+  const titleColor = isCurrent ? 'textPrimary' : 'textSecondary';
   return (
     <View style={styles.event}>
       <AppText
-        color={isCurrent ? 'textPrimary' : 'textSecondary'}
+        color={isDimmed ? 'textTertiary' : titleColor}
         weight={isCurrent ? '700' : '600'}
         numberOfLines={1}
         style={styles.title}
@@ -49,7 +51,7 @@ export function CellContent({ cell, timer, isCurrent }: CellContentProps): React
         {timer && <TimerIcon timer={timer} />}
         <AppText
           variant="captionText"
-          color={isCurrent ? 'textSecondary' : 'textTertiary'}
+          color={isCurrent && !isDimmed ? 'textSecondary' : 'textTertiary'}
           numberOfLines={1}
           style={styles.time}
         >

@@ -35,6 +35,7 @@ interface GridCellProps {
   elapsedWidth: number | null;
   timer: ActiveTimer | undefined;
   isSelected: boolean;
+  isDimmed: boolean;
   scrollX: SharedValue<number>;
   onSelect: (selection: GuideSelection) => void;
 }
@@ -47,12 +48,14 @@ export function GridCell({
   elapsedWidth,
   timer,
   isSelected,
+  isDimmed,
   scrollX,
   onSelect,
 }: GridCellProps): ReactElement {
   const styles = useStyles();
   const { scheme } = useTheme();
   const isCurrent = elapsedWidth !== null;
+  const isHighlighted = isCurrent && !isDimmed;
   const tint = getChannelTint(channel.name);
   // Follows the viewport's left edge until only its corners remain. A transform would clip the
   // title instead of truncating it.
@@ -72,9 +75,9 @@ export function GridCell({
         aria-selected={isSelected}
         disabled={cell.status !== 'ready'}
         onPress={() => onSelect({ channel, event: cell.event })}
-        style={[styles.cell, isCurrent && styles.currentCell]}
+        style={[styles.cell, isHighlighted && styles.currentCell]}
       >
-        {isCurrent && scheme === 'dark' && (
+        {isHighlighted && scheme === 'dark' && (
           <TintGradient
             tint={withOpacity(tint, TINT_OPACITY)}
             fadeTo={withOpacity(tint, 0)}
@@ -84,7 +87,7 @@ export function GridCell({
         )}
         {width >= MIN_TEXT_CELL_WIDTH ? (
           <Animated.View style={contentStyle}>
-            <CellContent cell={cell} timer={timer} isCurrent={isCurrent} />
+            <CellContent cell={cell} timer={timer} isCurrent={isCurrent} isDimmed={isDimmed} />
           </Animated.View>
         ) : (
           timer && (
@@ -93,7 +96,7 @@ export function GridCell({
             </View>
           )
         )}
-        {isCurrent && <View style={[styles.underline, { right: width - elapsedWidth }]} />}
+        {isHighlighted && <View style={[styles.underline, { right: width - elapsedWidth }]} />}
         {isSelected && <View style={styles.outline} />}
       </Touchable>
     </Animated.View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import type { EpgEvent, EpgWindow } from '@/enigma2/types';
+import { isEventRunning } from '@/features/channels/event-timing';
 import { findEventTimer, type ActiveTimer } from '@/features/timers/event-timer';
 
 import { buildGuideCells, type GuideWindow } from '../guide-cells';
@@ -21,6 +22,7 @@ interface GridRowProps extends MountedRow {
   clock: GuideClock;
   timers: ActiveTimer[];
   selectedEvent: EpgEvent | null;
+  isDimmed: boolean;
   scrollX: SharedValue<number>;
   onSelect: (selection: GuideSelection) => void;
 }
@@ -33,6 +35,7 @@ export function GridRow({
   clock: { nowMs, timeline },
   timers,
   selectedEvent,
+  isDimmed,
   scrollX,
   onSelect,
 }: GridRowProps): ReactElement {
@@ -45,7 +48,7 @@ export function GridRow({
         const { startMs, endMs, event } = cell;
         const width = (endMs - startMs) * pointsPerMs - CELL_GAP;
         if (width < MIN_CELL_WIDTH || !overlaps(cell, mountedRange)) return null;
-        const isCurrent = event !== null && event.startMs <= nowMs && nowMs < event.endMs;
+        const isCurrent = event !== null && isEventRunning(event, nowMs);
         return (
           <GridCell
             key={startMs}
@@ -56,6 +59,7 @@ export function GridRow({
             elapsedWidth={isCurrent ? (nowMs - startMs) * pointsPerMs : null}
             timer={event ? findEventTimer(timers, event) : undefined}
             isSelected={event !== null && event.startMs === selectedEvent?.startMs}
+            isDimmed={isDimmed}
             scrollX={scrollX}
             onSelect={onSelect}
           />

@@ -95,6 +95,7 @@ export function GuideGrid({
                 selectedEvent={
                   selection?.channel.position === channel.position ? selection.event : null
                 }
+                isDimmed={result.isOffline}
                 scrollX={timeScroll.scrollX}
                 onSelect={onSelect}
               />

@@ -1,11 +1,10 @@
-import { getBaseName, normalizeFilePath } from '@/enigma2/recording-paths';
+import { normalizeFilePath } from '@/enigma2/recording-paths';
 import type { RecordingDirectory } from '@/enigma2/types';
 
 const DEFAULT_DIRECTORY_NAME = /^movies?$/;
 
-/** `directory` has a trailing slash, and so has the result. The root is its own parent. */
-export function getParentDirectory(directory: string): string {
-  return directory.replace(/[^/]+\/$/, '');
+function getParentName(path: string): string | undefined {
+  return path.split('/').filter(Boolean).at(-2);
 }
 
 /**
@@ -21,7 +20,7 @@ export function listRootLocations(locations: RecordingDirectory[]): RecordingDir
       return !isNested && paths.indexOf(ownPath) === index;
     })
     .map(({ name, path }) => ({
-      name: DEFAULT_DIRECTORY_NAME.test(name) ? getBaseName(getParentDirectory(path)) : name,
+      name: DEFAULT_DIRECTORY_NAME.test(name) ? (getParentName(path) ?? name) : name,
       path,
     }));
 }

@@ -1,6 +1,6 @@
 import { getBaseName } from '@/enigma2/recording-paths';
 
-import { listRootLocations } from './directories';
+import { listRootLocations } from './root-locations';
 
 function listRoots(...paths) {
   return listRootLocations(paths.map((path) => ({ name: getBaseName(path), path })));
@@ -10,6 +10,7 @@ describe('listRootLocations', () => {
   it.each([
     ['/media/hdd/movie/', 'hdd'],
     ['/media/net/NAS/movies/', 'NAS'],
+    ['/movie/', 'movie'],
     ['/media/usb/Aufnahmen/', 'Aufnahmen'],
   ])('names %s "%s"', (path, name) => {
     expect(listRoots(path)).toEqual([{ name, path }]);
