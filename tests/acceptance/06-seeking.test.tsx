@@ -33,7 +33,7 @@ it('uses the step from Settings and stops at the start', async () => {
 
 it('seeks to where the finger leaves the seekbar', async () => {
   const { engine } = await launchAndPlay('The Salt Road', { url });
-  fireEvent(screen.getByRole('slider'), 'layout', { nativeEvent: { layout: { width: 300 } } });
+  fireEvent(screen.getByRole('adjustable'), 'layout', { nativeEvent: { layout: { width: 300 } } });
   await waitFor(() => expect(getByGestureTestId('scrub-gesture').config.enabled).toBe(true));
 
   await firePan('scrub-gesture', { x: 10 }, { x: 150 });
@@ -45,7 +45,7 @@ it('seeks to where the finger leaves the seekbar', async () => {
 it('seeks by one step when a screen reader adjusts the seekbar', async () => {
   await launchAndPlay('The Salt Road', { url });
 
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 

@@ -115,5 +115,5 @@ export function swipeUp(half: 'left' | 'right', distance: number): Promise<void>
 }
 
 export function getTimelineText(): string {
-  return screen.getByRole('slider', { name: 'Playback position' }).props['aria-valuetext'];
+  return screen.getByRole('adjustable', { name: 'Playback position' }).props['aria-valuetext'];
 }

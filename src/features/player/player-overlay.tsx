@@ -1,9 +1,9 @@
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useNowPlaying } from '@/features/now-playing/use-now-playing';
 import { fixedColors } from '@/theme/colors';
+import { SystemBarStyle } from '@/theme/system-bar-style';
 import { DarkTheme } from '@/theme/theme-provider';
 
 import { PlayerContentProvider } from './content/player-content-provider';
@@ -11,6 +11,7 @@ import { LockScreenMetadata } from './device/lock-screen-metadata';
 import { useBackgroundPlayback } from './device/use-background-playback';
 import { useVideoDisplay } from './device/use-display';
 import { useLevelRestoration } from './device/use-level-restoration';
+import { useVideoRecovery } from './device/use-video-recovery';
 import { PlayerChrome } from './layouts/player-chrome';
 import { coversScreen } from './layouts/player-layout';
 import { usePlayerLayout } from './layouts/use-player-layout';
@@ -28,6 +29,7 @@ export function PlayerOverlay({ children }: { children: ReactNode }): ReactNode 
   useVideoDisplay(layout);
   useLevelRestoration(isCovering || layout === 'pane' || layout === 'radioPane');
   useBackgroundPlayback();
+  useVideoRecovery();
   useSystemWindowEvents();
   useFailureLog();
 
@@ -52,7 +54,7 @@ export function PlayerOverlay({ children }: { children: ReactNode }): ReactNode 
           )}
         </View>
       </DarkTheme>
-      {isCovering && <StatusBar style="light" />}
+      {isCovering && <SystemBarStyle background="dark" />}
     </View>
   );
 }

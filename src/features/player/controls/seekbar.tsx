@@ -51,7 +51,8 @@ export function Seekbar({ labelColor, onScrubbingChange }: SeekbarProps): ReactN
       <GestureDetector gesture={gesture}>
         <View
           accessible
-          role="slider"
+          // iOS has no trait for the role "slider".
+          accessibilityRole="adjustable"
           aria-label={translate('player.controls.seekbar')}
           aria-valuetext={translate('player.controls.seekbarValue', { position, duration })}
           accessibilityActions={ADJUST_ACTIONS}

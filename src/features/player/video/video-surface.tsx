@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import Animated, { FadeIn, FadeOut, LayoutAnimationConfig } from 'react-native-reanimated';
 
 import { usePlaybackState } from '@/features/now-playing/use-now-playing';
 import { translate } from '@/locales/translate';
@@ -41,45 +41,48 @@ export function VideoSurface({
   const { isVisible } = visibility;
 
   return (
-    <SwipeArea style={style}>
-      <VideoStatus
-        buttonSize={TRANSPORT_SIZES[variant].playSize}
-        logoWidth={LOGO_WIDTHS[variant]}
-        showsSpinner={!isVisible}
-      />
-      <Pressable
-        role="button"
-        aria-label={translate(
-          isVisible ? 'player.controls.hideControls' : 'player.controls.showControls',
-        )}
-        onPress={visibility.toggleControls}
-        style={StyleSheet.absoluteFill}
-        {...levelActions}
-      />
-      {failure && (
-        <View style={styles.failure}>
-          <FailurePanel failure={failure} />
-        </View>
-      )}
-      {isVisible && (
-        <Animated.View
-          entering={FadeIn.duration(FADE_DURATION_MS)}
-          exiting={FadeOut.duration(FADE_DURATION_MS)}
-          onTouchStart={visibility.extendVisibility}
-          pointerEvents="box-none"
-          style={StyleSheet.absoluteFill}
-        >
-          {controls}
-          {!failure && (
-            <View style={styles.transport}>
-              <TransportControls variant={variant} />
-            </View>
+    // Android would freeze the controls half-way through their fade in the system window.
+    <LayoutAnimationConfig skipExiting>
+      <SwipeArea style={style}>
+        <VideoStatus
+          buttonSize={TRANSPORT_SIZES[variant].playSize}
+          logoWidth={LOGO_WIDTHS[variant]}
+          showsSpinner={!isVisible}
+        />
+        <Pressable
+          role="button"
+          aria-label={translate(
+            isVisible ? 'player.controls.hideControls' : 'player.controls.showControls',
           )}
-        </Animated.View>
-      )}
-      {overlay}
-      <AspectLabel />
-    </SwipeArea>
+          onPress={visibility.toggleControls}
+          style={StyleSheet.absoluteFill}
+          {...levelActions}
+        />
+        {failure && (
+          <View style={styles.failure}>
+            <FailurePanel failure={failure} />
+          </View>
+        )}
+        {isVisible && (
+          <Animated.View
+            entering={FadeIn.duration(FADE_DURATION_MS)}
+            exiting={FadeOut.duration(FADE_DURATION_MS)}
+            onTouchStart={visibility.extendVisibility}
+            pointerEvents="box-none"
+            style={StyleSheet.absoluteFill}
+          >
+            {controls}
+            {!failure && (
+              <View style={styles.transport}>
+                <TransportControls variant={variant} />
+              </View>
+            )}
+          </Animated.View>
+        )}
+        {overlay}
+        <AspectLabel />
+      </SwipeArea>
+    </LayoutAnimationConfig>
   );
 }
 
