@@ -4,7 +4,7 @@ import { isReceiverError } from '@/enigma2/receiver-error';
 import { parseArguments, USAGE } from './arguments';
 import { runCommand } from './commands';
 
-export interface ProbeResult {
+interface ProbeResult {
   exitCode: 0 | 1;
   output: unknown;
 }

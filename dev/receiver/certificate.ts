@@ -1,7 +1,7 @@
 import { Buffer } from 'node:buffer';
 import { generateKeyPairSync, sign, X509Certificate } from 'node:crypto';
 
-export interface TlsIdentity {
+interface TlsIdentity {
   key: string;
   cert: string;
 }

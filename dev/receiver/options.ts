@@ -6,7 +6,7 @@ import type { FakeRecording } from './recordings/recording';
 export type ReceiverMode = 'openwebif' | 'openwebif-old' | 'dreambox';
 
 /** `silent` sends headers and no data; `no-signal` sends headers and closes. */
-export type SignalFault = 'scrambled' | 'silent' | 'undecodable' | 'no-signal';
+type SignalFault = 'scrambled' | 'silent' | 'undecodable' | 'no-signal';
 
 /** Settings that `setOptions` can change while the receiver runs. */
 export interface ReceiverOptions {

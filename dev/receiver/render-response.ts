@@ -5,7 +5,7 @@ import { readAllContent } from './recordings/file-content';
 import { createState } from './state';
 import { parseUrl, routeRequest } from './web/router';
 
-export interface RenderedResponse {
+interface RenderedResponse {
   status: number;
   contentType: string;
   body: Buffer;

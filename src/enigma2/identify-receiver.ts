@@ -2,7 +2,7 @@ import { isReceiverError, type ReceiverError } from './receiver-error';
 import type { ReceiverInfo, RequestOptions, WebAddress } from './types';
 import { createWebInterface } from './web-interface';
 
-export type Identification =
+type Identification =
   /** `info` is null when the receiver needs a login or rejects this network. */
   | { kind: 'receiver'; info: ReceiverInfo | null }
   | { kind: 'otherDevice'; error: ReceiverError }

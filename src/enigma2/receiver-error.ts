@@ -1,4 +1,4 @@
-export type ReceiverErrorKind =
+type ReceiverErrorKind =
   /** The caller's signal aborted the request. */
   | 'cancelled'
   /** No response headers before the timeout. */

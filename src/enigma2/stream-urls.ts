@@ -16,7 +16,7 @@ import type {
   Transcoding,
 } from './types';
 
-export interface StreamEncoding {
+interface StreamEncoding {
   quality: StreamQuality;
   transcoding: Transcoding | null;
 }

@@ -1,4 +1,4 @@
-export type TransportStreamContent = 'media' | 'scrambled' | 'noMedia';
+type TransportStreamContent = 'media' | 'scrambled' | 'noMedia';
 
 export const PACKET_BYTES = 188;
 const SYNC_BYTE = 0x47;

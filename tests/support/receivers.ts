@@ -63,12 +63,12 @@ export function storeFakeReceiver(
   );
 }
 
-interface SetupOptions {
+export interface SetupOptions {
   receiver?: Parameters<typeof startReceiver>[0];
   settings?: Partial<StoredReceiverOptions>;
 }
 
-interface AppWithReceiver {
+export interface AppWithReceiver {
   app: TestApp;
   receiver: FakeReceiver;
   receiverId: string;

@@ -35,7 +35,7 @@ export interface Lineup {
   radio: LineupEntry[];
 }
 
-export interface ChannelSpec extends Omit<LineupEntry, 'reference' | 'entries'> {
+interface ChannelSpec extends Omit<LineupEntry, 'reference' | 'entries'> {
   sid: number;
   /** Channels with an equal `tsid` share a tuner. */
   tsid?: number;

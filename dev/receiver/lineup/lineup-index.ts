@@ -2,7 +2,7 @@ import type { Lineup, LineupEntry } from './entries';
 import { FLAG_GROUP, getIdFields, getReferenceKey, hasFlag } from './reference';
 
 export const TV_ROOT = '1:7:1:0:0:0:0:0:0:0:FROM BOUQUET "bouquets.tv" ORDER BY bouquet';
-export const RADIO_ROOT = '1:7:2:0:0:0:0:0:0:0:FROM BOUQUET "bouquets.radio" ORDER BY bouquet';
+const RADIO_ROOT = '1:7:2:0:0:0:0:0:0:0:FROM BOUQUET "bouquets.radio" ORDER BY bouquet';
 
 export interface LineupIndex {
   /** Every distinct entry, by `getReferenceKey`. */

@@ -1,5 +1,5 @@
 // Independent of the app's parser on purpose: a shared mistake would pass every test.
-export const FLAG_DIRECTORY = 1;
+const FLAG_DIRECTORY = 1;
 export const FLAG_MARKER = 64;
 export const FLAG_GROUP = 128;
 export const FLAG_NUMBERED = 256;

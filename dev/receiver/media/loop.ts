@@ -25,7 +25,7 @@ const FIRST_ELEMENTARY_PID = 0x100;
 const FIRST_VIDEO_STREAM_ID = 0xe0;
 
 /** A clip's elementary streams on a circular timeline. */
-export interface Loop {
+interface Loop {
   /** The packets that are due in each interval of `SLICE_MS`. */
   slices: Buffer[][];
   packetCountByPid: Map<number, number>;

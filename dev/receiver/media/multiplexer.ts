@@ -21,7 +21,7 @@ const SLICES_PER_PCR = 3;
 const SLICES_PER_TABLE = 10;
 const SLICE_TICKS = SLICE_MS * TICKS_PER_MS;
 
-export interface MultiplexerOptions {
+interface MultiplexerOptions {
   clip: ClipName;
   sid: number;
   otherProgramNumbers?: number[];

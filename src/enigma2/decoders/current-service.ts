@@ -7,7 +7,7 @@ import { textField, toTextOrNull } from './fields';
 import { cleanLine, unescapeHtml } from './text';
 import { findElements, readFields } from './xml';
 
-export interface CurrentService {
+interface CurrentService {
   serviceRef: string;
   name: string | null;
 }

@@ -6,7 +6,7 @@ import { redactSecrets } from './redact-secrets';
 const MAX_ENTRY_COUNT = 500;
 const MAX_MESSAGE_LENGTH = 1000;
 
-export type DiagnosticsCategory = 'app' | 'receiver' | 'playback' | 'download' | 'billing';
+type DiagnosticsCategory = 'app' | 'receiver' | 'playback' | 'download' | 'billing';
 
 export interface DiagnosticsEntry {
   id: number;

@@ -4,6 +4,7 @@ import type { Database } from '@/database/database';
 import type { ReceiverClient } from '@/enigma2/receiver-client';
 import type { DiagnosticsLog } from '@/features/diagnostics/diagnostics-log';
 import type { SecretStorage } from '@/services/secret-storage';
+import { createEmitter, type Unsubscribe } from '@/services/subscription';
 
 import type { ReceiverObservations, ReceiverSettings } from './receiver';
 import { createReceiverLink, type ConnectionState, type ReceiverLink } from './receiver-link';
@@ -25,7 +26,7 @@ export interface ReceiverManager extends Pick<
   database: Database;
   log: DiagnosticsLog;
   /** `listener` runs after each change of a receiver or a connection state. */
-  subscribe(listener: () => void): () => void;
+  subscribe(listener: () => void): Unsubscribe;
   getConnectionState(receiverId: string): ConnectionState;
   /** Waits for a verified address. Call it for each stream or transfer; do not keep the client. */
   getClient(receiverId: string): Promise<ReceiverClient>;
@@ -56,18 +57,14 @@ export async function loadReceiverManager({
   queryClient,
   log,
 }: ManagerDependencies): Promise<ReceiverManager> {
-  const listeners = new Set<() => void>();
+  const changes = createEmitter();
   const links = new Map<string, ReceiverLink>();
-  const store = await loadReceiverStore(database, secretStorage, notifyListeners);
+  const store = await loadReceiverStore(database, secretStorage, changes.emit);
   let isInBackground = false;
 
   await store
     .deleteOrphanedPasswords()
     .catch((error) => log.write('receiver', 'Deleting orphaned passwords failed', error));
-
-  function notifyListeners(): void {
-    listeners.forEach((listener) => listener());
-  }
 
   function getLink(receiverId: string): ReceiverLink {
     const link =
@@ -76,7 +73,7 @@ export async function loadReceiverManager({
         store,
         log,
         isInBackground: () => isInBackground,
-        onChange: notifyListeners,
+        onChange: changes.emit,
         onRecovery: () =>
           restartReceiverQueries(
             queryClient,
@@ -107,10 +104,7 @@ export async function loadReceiverManager({
     findReceiver: store.findReceiver,
     getPassword: store.getPassword,
     activateReceiver: store.activateReceiver,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: changes.subscribe,
     getConnectionState: (receiverId) => getLink(receiverId).getState(),
     getClient: (receiverId) => getLink(receiverId).getClient(),
     request: (receiverId, send) => getLink(receiverId).request(send),

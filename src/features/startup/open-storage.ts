@@ -4,7 +4,7 @@ import { MIGRATIONS } from '@/database/migration-list';
 import { createDiagnosticsLog, type DiagnosticsLog } from '@/features/diagnostics/diagnostics-log';
 import { loadPreferenceStore, type PreferenceStore } from '@/features/preferences/preference-store';
 
-export interface AppStorage {
+interface AppStorage {
   database: Database;
   preferences: PreferenceStore;
   log: DiagnosticsLog;
