@@ -19,7 +19,7 @@ function openChannel(lastType: string, onTime = () => {}): Promise<string[]> {
 
 beforeEach(async () => {
   receiver = await createFakeReceiver();
-  engine = createFakeEngine('libVlc', { systemPictureInPicture: false });
+  engine = createFakeEngine('libVlc');
   engine.setViewMounted(true);
 });
 

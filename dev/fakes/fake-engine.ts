@@ -1,5 +1,4 @@
 import type {
-  EngineCapabilities,
   EngineEventPayload,
   EngineKind,
   EngineListener,
@@ -42,7 +41,7 @@ export interface FakeEngine extends PlaybackEngine {
   setViewMounted(isMounted: boolean): void;
 }
 
-export function createFakeEngine(kind: EngineKind, capabilities: EngineCapabilities): FakeEngine {
+export function createFakeEngine(kind: EngineKind): FakeEngine {
   const requests: EngineRequest[] = [];
   const state: FakeEngineState = {
     status: 'stopped',
@@ -123,7 +122,6 @@ export function createFakeEngine(kind: EngineKind, capabilities: EngineCapabilit
   }
 
   return {
-    capabilities,
     state,
     requests,
     open(request, listener) {

@@ -33,7 +33,7 @@ function createBinding(
   pictureInPicture: FakePictureInPicture | null,
   testID: string,
 ): FakeEngineBinding {
-  const engine = createFakeEngine(kind, { systemPictureInPicture: pictureInPicture !== null });
+  const engine = createFakeEngine(kind);
   const viewState: FakeEngineBinding['viewState'] = { mountCount: 0, props: null };
 
   function trackMount(): () => void {

@@ -99,7 +99,6 @@ export function createDesktopEngine(output: OutputListener): PlaybackEngine {
   let media: OpenMedia | null = null;
 
   return {
-    capabilities: { systemPictureInPicture: false },
     open(request, listener) {
       if (media) throw new Error(`open(sessionId=${request.sessionId}) was called before stop()`);
       media = openMedia(request, listener, output);

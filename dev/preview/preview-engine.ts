@@ -1,3 +1,5 @@
+import { parseResourceUrl } from '@/enigma2/http/urls';
+import type { HttpResource } from '@/enigma2/types';
 import type {
   EngineEventPayload,
   EngineKind,
@@ -5,7 +7,6 @@ import type {
   EngineRequest,
   PlaybackEngine,
 } from '@/playback/playback-engine';
-import { moveCredentialsToHeader, type HttpSource } from '@/playback/url-credentials';
 
 import { resolveDownloadUri } from './preview-downloads';
 import { attachTransportStream } from './transport-stream-player';
@@ -30,7 +31,7 @@ const SAMPLE_TRACKS = {
 interface OpenMedia {
   request: EngineRequest;
   listener: EngineListener;
-  source: HttpSource;
+  source: HttpResource;
   /** `null` for live streams and for files that the browser plays by itself. */
   file: TransportStreamFile | null;
   /** The media position at which the element's own timeline starts. */
@@ -60,7 +61,7 @@ export function createPreviewEngine(kind: EngineKind, video: HTMLVideoElement): 
     media.detach?.();
     media.offsetMs = positionMs;
     if (kind === 'system') {
-      video.src = media.source.uri;
+      video.src = media.source.url;
     } else {
       media.detach = attachTransportStream(video, {
         source: media.source,
@@ -72,8 +73,8 @@ export function createPreviewEngine(kind: EngineKind, video: HTMLVideoElement): 
   }
 
   async function loadMedia(media: OpenMedia): Promise<void> {
-    media.source.uri = await resolveDownloadUri(media.source.uri);
-    const isFile = /^blob:|\/file\?/.test(media.source.uri);
+    media.source.url = await resolveDownloadUri(media.source.url);
+    const isFile = /^blob:|\/file\?/.test(media.source.url);
     if (kind === 'libVlc' && isFile) media.file = await probeTransportStreamFile(media.source);
     if (current === media) attachMedia(media, 0);
   }
@@ -94,9 +95,8 @@ export function createPreviewEngine(kind: EngineKind, video: HTMLVideoElement): 
   };
 
   return {
-    capabilities: { systemPictureInPicture: false },
     open(request, listener) {
-      const source = moveCredentialsToHeader(request.url);
+      const source = parseResourceUrl(request.url);
       const media = { request, listener, source, file: null, offsetMs: 0, isPaused: false };
       current = media;
       video.muted = request.isMuted;

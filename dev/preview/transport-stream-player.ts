@@ -1,6 +1,6 @@
 import mpegts from 'mpegts.js';
 
-import type { HttpSource } from '@/playback/url-credentials';
+import type { HttpResource } from '@/enigma2/types';
 
 const BUFFER_AHEAD_SEC = 30;
 // Values of mpegts.js' LoaderStatus.
@@ -8,7 +8,7 @@ const LOADER_IDLE = 0;
 const LOADER_BUFFERING = 2;
 
 export interface TransportStreamOptions {
-  source: HttpSource;
+  source: HttpResource;
   /** `null` for a live stream. */
   offsetBytes: number | null;
   onError(): void;
@@ -21,7 +21,7 @@ export function attachTransportStream(
 ): () => void {
   mpegts.LoggingControl.enableAll = false;
   const player = mpegts.createPlayer(
-    { type: 'mpegts', url: options.source.uri, isLive: options.offsetBytes === null },
+    { type: 'mpegts', url: options.source.url, isLive: options.offsetBytes === null },
     {
       customLoader: createLoaderClass(options),
       enableStashBuffer: false,
@@ -66,7 +66,7 @@ function createLoaderClass({
     private async readBody(startIndex: number, signal: AbortSignal): Promise<void> {
       const range = offsetBytes !== null && { Range: `bytes=${offsetBytes + startIndex}-` };
       const headers = { ...source.headers, ...range };
-      const response = await fetch(source.uri, { headers, cache: 'no-store', signal });
+      const response = await fetch(source.url, { headers, cache: 'no-store', signal });
       if (!response.ok || !response.body) throw new Error(`HTTP status=${response.status}`);
 
       const reader = response.body.getReader();

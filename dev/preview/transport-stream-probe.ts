@@ -1,4 +1,4 @@
-import type { HttpSource } from '@/playback/url-credentials';
+import type { HttpResource } from '@/enigma2/types';
 
 const PACKET_SIZE_BYTES = 188;
 const PROBE_SIZE_BYTES = 500 * PACKET_SIZE_BYTES;
@@ -10,7 +10,7 @@ export interface TransportStreamFile {
 }
 
 /** Reads the duration from the first and the last programme clock reference of a file. */
-export async function probeTransportStreamFile(source: HttpSource): Promise<TransportStreamFile> {
+export async function probeTransportStreamFile(source: HttpResource): Promise<TransportStreamFile> {
   const head = await fetchRange(source, 0);
   const sizeBytes = Number(head.headers.get('Content-Range')?.split('/')[1]);
   const tail = await fetchRange(source, alignToPacket(Math.max(0, sizeBytes - PROBE_SIZE_BYTES)));
@@ -26,9 +26,9 @@ export function getOffsetBytes(file: TransportStreamFile, positionMs: number): n
   return alignToPacket(Math.max(0, Math.min(offsetBytes, file.sizeBytes - PROBE_SIZE_BYTES)));
 }
 
-async function fetchRange({ uri, headers }: HttpSource, offsetBytes: number): Promise<Response> {
+async function fetchRange({ url, headers }: HttpResource, offsetBytes: number): Promise<Response> {
   const range = `bytes=${offsetBytes}-${offsetBytes + PROBE_SIZE_BYTES - 1}`;
-  const response = await fetch(uri, { headers: { ...headers, Range: range }, cache: 'no-store' });
+  const response = await fetch(url, { headers: { ...headers, Range: range }, cache: 'no-store' });
   if (response.status !== 206) throw new Error(`Expected status=206, got ${response.status}`);
   return response;
 }

@@ -129,3 +129,12 @@ it("keeps any picon path on the receiver's host", () => {
     { seed: 5, numRuns: 300 },
   );
 });
+
+describe('parseResourceUrl', () => {
+  it.each(['http://box/file?file=a@b.ts', 'content://10@media/video/1'])(
+    'finds no credentials in %s',
+    (url) => {
+      expect(parseResourceUrl(url)).toEqual({ url, headers: {}, inlineUrl: url });
+    },
+  );
+});

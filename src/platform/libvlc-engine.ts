@@ -154,7 +154,6 @@ export function createLibVlcEngine(onTimeEvent?: () => void): LibVlcEngine {
   }
 
   return {
-    capabilities: { systemPictureInPicture: Platform.OS === 'android' },
     getViewState: () => viewState,
     subscribeToViewState: viewStateChanges.subscribe,
     open(request, listener) {

@@ -1,5 +1,6 @@
 import { createVideoPlayer, type AudioTrack, type VideoPlayer } from 'expo-video';
 
+import { parseResourceUrl } from '@/enigma2/http/urls';
 import type {
   EngineEventPayload,
   EngineListener,
@@ -7,7 +8,6 @@ import type {
   EngineTrack,
   PlaybackEngine,
 } from '@/playback/playback-engine';
-import { moveCredentialsToHeader } from '@/playback/url-credentials';
 import { createEmitter, type Unsubscribe } from '@/services/subscription';
 
 const TIME_EVENT_INTERVAL_SEC = 0.5;
@@ -42,7 +42,6 @@ export function createSystemEngine(onTimeEvent?: () => void): SystemEngine {
   }
 
   return {
-    capabilities: { systemPictureInPicture: true },
     getPlayer: () => player,
     subscribeToPlayer: playerChanges.subscribe,
     open(request, listener) {
@@ -53,7 +52,8 @@ export function createSystemEngine(onTimeEvent?: () => void): SystemEngine {
       playerChanges.emit();
       player.muted = request.isMuted;
       // Android ignores a login inside the URL.
-      player.replaceAsync(moveCredentialsToHeader(request.url)).then(
+      const { url, headers } = parseResourceUrl(request.url);
+      player.replaceAsync({ uri: url, headers }).then(
         () => {
           if (current !== media) return;
           isSourceSet = true;

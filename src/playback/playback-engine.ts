@@ -1,10 +1,5 @@
 export type EngineKind = 'libVlc' | 'system';
 
-export interface EngineCapabilities {
-  /** The engine's view can enter the operating system's picture-in-picture. */
-  systemPictureInPicture: boolean;
-}
-
 export interface EngineRequest {
   /** Copied into every event of this request, so that the session can drop stale events. */
   sessionId: number;
@@ -46,7 +41,6 @@ export type EngineListener = (event: EngineEvent) => void;
 
 /** One native player. The session awaits `stop()` between any two `open()` calls. */
 export interface PlaybackEngine {
-  readonly capabilities: EngineCapabilities;
   /**
    * Starts playback and reports failures as events. A request with the previous `url` must also
    * work while views cannot update (Android in the background and in picture-in-picture).

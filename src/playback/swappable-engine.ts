@@ -70,7 +70,6 @@ export function createSwappableEngine(
   }
 
   const engine: PlaybackEngine = {
-    capabilities: primaryEngine.capabilities,
     open(request, listener) {
       if (preload?.url === request.url) {
         swapEngines(preload, (event) => listener({ ...event, sessionId: request.sessionId }));

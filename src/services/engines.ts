@@ -18,7 +18,7 @@ export interface EngineBinding {
   engine: PlaybackEngine;
   /** Fills its parent and ignores touches. libVLC plays only while this is mounted, radio included. */
   View: ComponentType<EngineViewProps>;
-  /** `null` when `engine.capabilities.systemPictureInPicture` is false. */
+  /** `null` when the engine's view cannot enter the system's picture-in-picture. */
   pictureInPicture: PictureInPicture | null;
 }
 

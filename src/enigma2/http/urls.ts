@@ -9,7 +9,7 @@ export interface Credentials {
 
 // With the `u` flag, only surrogates that are not part of a pair match.
 const LONE_SURROGATE_PATTERN = /[\ud800-\udfff]/gu;
-const INLINE_CREDENTIALS_PATTERN = /^(\w+:\/\/)([^/?#:]*)(?::([^/?#]*))?@/;
+const INLINE_CREDENTIALS_PATTERN = /^(https?:\/\/)([^/?#:]*)(?::([^/?#]*))?@/i;
 
 /** `encodeURIComponent` that accepts the lone surrogates of non-UTF-8 file names. */
 export function encodeComponent(text: string): string {

@@ -31,7 +31,6 @@ export function createScriptedEngine(): ScriptedEngine {
   }
 
   return {
-    capabilities: { systemPictureInPicture: false },
     requests,
     commands,
     getOpenUrl: () => openUrl,
