@@ -82,7 +82,7 @@ testFlow('records and stops the running event in the pane', { device: 'tablet' }
   await getCell(app, /^The Harbour Inspector, .*Recording now$/).waitFor();
 
   await app.getControl('button', 'timers.cancel.running').click();
-  await app.getControl('button', 'timers.stopConfirm').click();
+  await app.getControl('button', 'timers.confirmations.running.confirm').click();
 
   await app.getControl('button', 'timers.record').waitFor();
   assert.deepEqual(app.receiver.getTimers(), []);

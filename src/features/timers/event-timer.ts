@@ -26,6 +26,11 @@ export function findEventTimer(timers: ActiveTimer[], event: EpgEvent): ActiveTi
   });
 }
 
+/** Whether deleting `timer` can cancel the recording of more than `event`. */
+export function isSharedTimer(timer: Timer, event: EpgEvent): boolean {
+  return timer.eventId !== event.eventId;
+}
+
 /** Enigma2 records a URL with its DVB service only; media player types such as 4097 just play. */
 export function isRecordableChannel({ kind, serviceRef }: Channel): boolean {
   if (kind === 'iptv') return parseServiceReference(serviceRef)?.type === DVB_REFERENCE_TYPE;

@@ -8,7 +8,7 @@ import type { EpgEvent } from '@/enigma2/types';
 import { describeReceiverError } from '@/features/receivers/describe-receiver-error';
 import { translate } from '@/locales/translate';
 
-import type { ActiveTimer } from './event-timer';
+import { isSharedTimer, type ActiveTimer } from './event-timer';
 import { useTimerCommand } from './use-timer-command';
 
 interface RecordControlProps {
@@ -36,6 +36,8 @@ export function RecordControl({
   const [isConfirming, setIsConfirming] = useState(false);
   // The timer may have started since the list was fetched.
   const isRunning = timer !== undefined && (timer.state === 'running' || timer.startMs <= nowMs);
+  const isShared = timer !== undefined && isSharedTimer(timer, event);
+  const confirmationKey = `timers.confirmations.${isShared ? 'shared' : 'running'}` as const;
 
   function cancelTimer(): void {
     if (timer) runCommand({ kind: 'cancel', timer });
@@ -49,7 +51,7 @@ export function RecordControl({
           icon={isRunning ? 'stop' : 'close'}
           label={translate(isRunning ? 'timers.cancel.running' : 'timers.cancel.waiting')}
           isBusy={isPending}
-          onPress={isRunning ? () => setIsConfirming(true) : cancelTimer}
+          onPress={isRunning || isShared ? () => setIsConfirming(true) : cancelTimer}
         />
       ) : (
         <ActionButton
@@ -70,9 +72,9 @@ export function RecordControl({
       <ConfirmSheet
         isVisible={isConfirming}
         onClose={() => setIsConfirming(false)}
-        title={translate('timers.stopTitle', { title: event.title })}
-        message={translate('timers.stopMessage')}
-        confirmLabel={translate('timers.stopConfirm')}
+        title={translate(`${confirmationKey}.title`, { name: timer?.name || event.title })}
+        message={translate(`${confirmationKey}.message`)}
+        confirmLabel={translate(`${confirmationKey}.confirm`)}
         onConfirm={cancelTimer}
         isDestructive
       />

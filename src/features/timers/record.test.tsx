@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createChannel, createIptvChannel } from '../../../dev/receiver/lineup/entries';
+import { createTimer } from '../../../dev/receiver/web/timers';
 import { RECEIVER_MODES } from '../../../tests/support/channel-list';
 import { createLineup, findCell, openCell } from '../../../tests/support/guide';
 import { pressButton } from '../../../tests/support/player';
@@ -59,6 +60,27 @@ describe.each(RECEIVER_MODES)('recording from the guide in %s mode', (mode) => {
 
     await waitFor(() => expect(receiver.getTimers()).toEqual([]));
   });
+
+  it.each([['manual', { eventId: 0 }]])(
+    'deletes a %s timer only after a confirmation',
+    async (_kind, overrides) => {
+      const event = createEvent('Film', 1200, 3600);
+      const channel = createChannel({ name: 'Aurora', sid: 1, events: [event] });
+      const { app, receiver } = await createAppWithReceiver({
+        receiver: { mode, lineup: createLineup(channel) },
+      });
+      receiver.getTimers().push({ ...createTimer(channel, event), name: 'Evenings', ...overrides });
+      await app.launch('/guide');
+      await openCell(/^Film, .*Will be recorded$/);
+
+      await pressButton('Cancel recording');
+      await screen.findByText('Delete the timer “Evenings”?');
+      expect(receiver.getRequests('timerdelete')).toEqual([]);
+      await pressButton('Delete timer');
+
+      await waitFor(() => expect(receiver.getTimers()).toEqual([]));
+    },
+  );
 
   it('shows the receiver’s conflict message as it is', async () => {
     await launchWhileRecording({ tunerCount: 1 });

@@ -5,9 +5,19 @@ export const timers: typeof english = {
   record: 'Aufnehmen',
   cancel: { waiting: 'Timer löschen', running: 'Aufnahme beenden' },
   state: { waiting: 'Wird aufgenommen', running: 'Aufnahme läuft' },
-  stopTitle: 'Aufnahme von „%{title}“ beenden?',
-  stopMessage: 'Was bisher aufgenommen wurde, bleibt auf dem Receiver.',
-  stopConfirm: 'Jetzt beenden',
+  confirmations: {
+    running: {
+      title: 'Aufnahme von „%{name}“ beenden?',
+      message: 'Was bisher aufgenommen wurde, bleibt auf dem Receiver.',
+      confirm: 'Jetzt beenden',
+    },
+    shared: {
+      title: 'Timer „%{name}“ löschen?',
+      message:
+        'Er kann auch andere Sendungen aufnehmen, die dann ebenfalls entfallen. Vorhandene Aufnahmen bleiben auf dem Receiver.',
+      confirm: 'Ganzen Timer löschen',
+    },
+  },
   recordFailed: 'Timer nicht angelegt',
   cancelFailed: 'Timer nicht gelöscht',
   notRecordable: 'Der Receiver kann diesen Sender nicht aufnehmen.',
