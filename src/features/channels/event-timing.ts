@@ -5,7 +5,7 @@ export interface Schedule {
   upcoming: EpgEvent[];
 }
 
-/** Identifies an event across responses. Event IDs are reused, so it has the start instead. */
+/** Identifies an event across responses. Event IDs are reused, so the key has its start time. */
 export function getEventKey({ serviceKey, startMs }: EpgEvent): string {
   return `${serviceKey}:${startMs}`;
 }

@@ -12,7 +12,7 @@ const ZAP_DEBOUNCE_MS = 600;
 const SCHEDULE_LENGTH_MS = 12 * 60 * 60_000;
 const SCHEDULE_REFRESH_MS = 10 * 60_000;
 
-export interface ChannelSchedule extends Schedule {
+interface ChannelSchedule extends Schedule {
   /** The time on the receiver's clock. */
   nowMs: number;
 }

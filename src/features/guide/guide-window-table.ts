@@ -16,7 +16,7 @@ const listingSchema: z.ZodType<EpgListing> = z.compile(
   }),
 );
 
-export interface GuideWindowKey {
+interface GuideWindowKey {
   receiverId: string;
   bouquetRef: string;
   window: EpgWindow;

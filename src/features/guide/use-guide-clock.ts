@@ -12,7 +12,7 @@ export interface GuideClock {
   timeline: Timeline;
 }
 
-/** Null until the first `nowNext` has loaded or failed. The offset outlasts a change of bouquet. */
+/** Null until the first `nowNext` has loaded or failed. The offset persists across bouquets. */
 export function useGuideClock(nowNext: ReceiverQueryResult<NowNextListing>): GuideClock | null {
   const deviceNowMs = useNow();
   const [lastOffsetMs, setLastOffsetMs] = useState<number | null>(null);

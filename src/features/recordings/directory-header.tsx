@@ -40,7 +40,7 @@ export function DirectoryHeader({
           onAncestorPress={navigation.openAncestor}
         />
         {listing && listing.recordings.length > 0 && (
-          <AppText variant="detailText" color="textSecondary">
+          <AppText variant="detailText" color="textSecondary" style={styles.count}>
             {translate('recordings.count', { count: listing.recordings.length })}
           </AppText>
         )}
@@ -77,5 +77,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     paddingHorizontal: spacing.xs,
   },
+  count: { marginVertical: spacing.sm },
   chips: { marginBottom: 10 },
 });

@@ -21,7 +21,7 @@ import { buildProgrammeIndex, findProgrammes, type Programme } from './programme
 import { buildSearchIndex, findMatches } from './search-index';
 import { useEpgSearch } from './use-epg-search';
 
-export interface LiveMatches {
+interface LiveMatches {
   channels: BouquetChannel[];
   programmes: Programme[];
 }

@@ -46,6 +46,10 @@ async function closeSheet(app: PreviewApp): Promise<void> {
   await backdrop.waitFor({ state: 'detached' });
 }
 
+function openRunningEvent(app: PreviewApp, title: string): Promise<void> {
+  return getCell(app, new RegExp(`^${title}.*${app.translate('guide.onNow')}`)).click();
+}
+
 function selectDay({ page }: PreviewApp, dayIndex: number): Promise<void> {
   return page.getByRole('tab').filter({ visible: true }).nth(dayIndex).click();
 }
@@ -129,13 +133,10 @@ export const scenes: Scene[] = [
       await getCell(app, /^The Extraordinarily/).waitFor();
       await waitForWindows(app);
       await capture('gaps');
-      await getCell(app, /^The Extraordinarily/).click();
+      await openRunningEvent(app, 'The Extraordinarily');
       await capture('long-description');
       await closeSheet(app);
-      await app.page
-        .getByRole('button', { name: /^Talk, / })
-        .last()
-        .click();
+      await openRunningEvent(app, 'Talk');
       await capture('not-recordable');
       await closeSheet(app);
       await openBouquets(app);

@@ -14,7 +14,7 @@ const ROW_HEIGHT = 64;
 const RULER_HEIGHT = 36;
 const CELL_TEXT_HEIGHT = typography.bodyText.lineHeight + typography.captionText.lineHeight;
 
-export interface GridMetrics {
+interface GridMetrics {
   textScale: number;
   pointsPerMs: number;
   /** Including the gap below the row. */

@@ -13,7 +13,7 @@ import { GridCell, type GuideSelection } from './grid-cell';
 import { CELL_GAP, useGridMetrics } from './grid-metrics';
 import type { MountedRow } from './mounted-rows';
 
-// Narrower cells would be slivers: broadcasters leave gaps of some seconds between events.
+// Narrower cells are omitted: broadcasters leave gaps of some seconds between events.
 const MIN_CELL_WIDTH = 4;
 
 interface GridRowProps extends MountedRow {

@@ -22,7 +22,7 @@ export interface TimeScroll {
   scrollToNow(): void;
 }
 
-/** The horizontal position of the grid. It outlasts the scroll view, which each bouquet has anew. */
+/** The horizontal position of the grid. It persists when a bouquet remounts the scroll view. */
 export function useTimeScroll(
   { nowMs, timeline }: GuideClock,
   viewportWidth: number,
