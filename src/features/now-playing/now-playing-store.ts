@@ -1,6 +1,7 @@
 import type { StreamQuality } from '@/enigma2/types';
 import type { PlaybackSession } from '@/playback/playback-session';
 import type { PlaybackSource } from '@/playback/playback-source';
+import { isActiveStatus } from '@/playback/playback-status';
 import { createStore } from '@/playback/store';
 import type { AspectMode } from '@/services/engines';
 
@@ -10,9 +11,9 @@ import { getItemKey, isRadioItem, type ChannelItem, type PlayerItem } from './pl
 export interface NowPlayingStore {
   getState(): NowPlayingState;
   subscribe(listener: () => void): () => void;
-  /** A channel that is already playing keeps its stream. */
+  /** An item that is already playing keeps its stream and its position. */
   play(item: PlayerItem, startPositionMs?: number): void;
-  /** Shows `item` with the resume sheet and opens no stream yet. */
+  /** Shows `item` with the resume sheet and opens no stream yet, unless it is already playing. */
   offerResume(item: PlayerItem, positionMs: number): void;
   /** Replaces the description of the current item and leaves its stream alone. */
   updateItem(item: PlayerItem): void;
@@ -67,9 +68,14 @@ export function createNowPlayingStore(
     return nextItem && getItemKey(nextItem) === getItemKey(item) ? previousChannel : item;
   }
 
-  function isStreaming(item: PlayerItem): boolean {
+  function isPlaying(item: PlayerItem): boolean {
     const { sourceId, status } = session.getState();
-    return sourceId === getItemKey(item) && ['opening', 'playing', 'buffering'].includes(status);
+    return sourceId === getItemKey(item) && isActiveStatus(status);
+  }
+
+  function selectItem(item: PlayerItem, resumePositionMs: number | null): void {
+    const previousChannel = getPreviousChannel(item);
+    updateState({ item, previousChannel, resumePositionMs, usesHls: false });
   }
 
   function stop(): void {
@@ -86,15 +92,14 @@ export function createNowPlayingStore(
     getState,
     subscribe,
     play(item, startPositionMs) {
-      const keepsStream = item.kind === 'channel' && isStreaming(item);
-      updateState({ item, previousChannel: getPreviousChannel(item), resumePositionMs: null });
-      if (keepsStream) return;
-      updateState({ usesHls: false });
+      if (isPlaying(item)) return updateState({ item });
+      selectItem(item, null);
       session.load({ ...createSource(item), startPositionMs });
     },
     offerResume(item, resumePositionMs) {
+      if (isPlaying(item)) return;
       void session.stop();
-      updateState({ item, previousChannel: getPreviousChannel(item), resumePositionMs });
+      selectItem(item, resumePositionMs);
     },
     updateItem(item) {
       const currentItem = getState().item;

@@ -28,7 +28,7 @@ function seekEngine(state: SessionState): SessionState {
     return state.status === 'paused' ? closeStream(state) : openLocation(state, partIndex);
   }
   return addEffect(
-    { ...state, staleTimeEventLimit: STALE_TIME_EVENT_LIMIT },
+    { ...state, remainingStaleEventCount: STALE_TIME_EVENT_LIMIT },
     { type: 'seek', positionMs: state.positionMs - getPartStartMs(state.timeline, partIndex) },
   );
 }
@@ -60,8 +60,8 @@ export function advanceTimeline(state: SessionState, engineDurationMs: number): 
   const timeline = setEngineDuration(state.timeline, state.locationIndex, engineDurationMs);
   const positionMs = getPartStartMs(timeline, state.locationIndex) + state.enginePositionMs;
   const isFarFromTarget = Math.abs(positionMs - state.positionMs) > SEEK_TOLERANCE_MS;
-  if (state.staleTimeEventLimit > 0 && isFarFromTarget) {
-    return { ...state, staleTimeEventLimit: state.staleTimeEventLimit - 1 };
+  if (state.remainingStaleEventCount > 0 && isFarFromTarget) {
+    return { ...state, remainingStaleEventCount: state.remainingStaleEventCount - 1 };
   }
 
   // A position past the listed duration shows that the recording has grown since it was listed.
@@ -70,7 +70,7 @@ export function advanceTimeline(state: SessionState, engineDurationMs: number): 
     ...state,
     timeline: hasOutgrownList ? { ...timeline, listedDurationMs: 0 } : timeline,
     positionMs,
-    staleTimeEventLimit: 0,
+    remainingStaleEventCount: 0,
   };
   const isSaveDue = state.nowMs - (state.savedAtMs ?? 0) >= SAVE_INTERVAL_MS;
   return isSaveDue ? savePosition(advancedState) : advancedState;

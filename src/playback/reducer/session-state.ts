@@ -44,7 +44,7 @@ export interface SessionState {
   timeline: Timeline;
   positionMs: number;
   /** How many more time events far from `positionMs` count as sent before the last seek. */
-  staleTimeEventLimit: number;
+  remainingStaleEventCount: number;
   /** `null` until the source has played, since there is no position to save before. */
   savedAtMs: number | null;
   /** Where a recording last ended before its duration. */
@@ -86,7 +86,7 @@ export function createInitialState(platform: PlatformName): SessionState {
     hasStalled: false,
     engineKind: 'libVlc',
     enginePositionMs: 0,
-    staleTimeEventLimit: 0,
+    remainingStaleEventCount: 0,
     preferredLanguages: { audio: null, subtitle: null },
     sleepDeadlineMs: null,
   };

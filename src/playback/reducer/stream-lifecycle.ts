@@ -70,7 +70,7 @@ export function openLocation(
       locationIndex,
       engineKind,
       enginePositionMs: 0,
-      staleTimeEventLimit: 0,
+      remainingStaleEventCount: 0,
     },
     { type: 'open', engineKind, request },
   );

@@ -1,10 +1,9 @@
 import type { PlaybackSource } from '../playback-source';
+import { isActiveStatus } from '../playback-status';
 import { savePosition } from './position';
 import { addEffect, isLive, NO_SOURCE, type SessionState } from './session-state';
 import { closeStream, restartStream } from './stream-lifecycle';
 import { markPlaying } from './stream-progress';
-
-const PAUSABLE_STATUSES = ['opening', 'playing', 'buffering', 'reconnecting'];
 
 export function loadSource(state: SessionState, source: PlaybackSource): SessionState {
   return restartStream(
@@ -37,7 +36,7 @@ export function stopPlayback(state: SessionState): SessionState {
 }
 
 export function pausePlayback(state: SessionState): SessionState {
-  if (!PAUSABLE_STATUSES.includes(state.status)) return state;
+  if (!isActiveStatus(state.status)) return state;
 
   const pausedState: SessionState = { ...savePosition(state), status: 'paused', timeoutAtMs: null };
   // A paused live stream would hold the tuner until the receiver's send timeout drops it.

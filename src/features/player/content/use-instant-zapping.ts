@@ -59,8 +59,8 @@ export function useInstantZapping(item: ChannelItem, nextChannel: Channel | null
 
     async function preloadChannel(channel: Channel): Promise<void> {
       if ((await network.getNetworkType()) !== 'wifi') return;
-      const isAffordable = await hasSpareTuner(receiverManager, item, channel);
-      if (isAffordable && isCurrent) preloader.preload(createSource({ ...item, channel }));
+      const canPreload = await hasSpareTuner(receiverManager, item, channel);
+      if (canPreload && isCurrent) preloader.preload(createSource({ ...item, channel }));
     }
 
     preloadChannel(nextChannel).catch((error: unknown) =>

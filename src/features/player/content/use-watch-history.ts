@@ -6,18 +6,13 @@ import { usePlaybackState } from '@/features/now-playing/use-now-playing';
 
 /** Adds the channel to "Recently watched" once it plays, so that channels swiped past stay out. */
 export function useWatchHistory(item: ChannelItem): void {
-  const recordRecentlyWatched = useRecordRecentlyWatched();
-  const playingSourceId = usePlaybackState(({ status, sourceId }) =>
-    status === 'playing' ? sourceId : null,
+  const recordRecentlyWatched = useEffectEvent(useRecordRecentlyWatched());
+  const isPlaying = usePlaybackState(
+    ({ status, sourceId }) => status === 'playing' && sourceId === getItemKey(item),
   );
 
-  const recordChannel = useEffectEvent((sourceId: string) => {
-    const { receiverId, channel, bouquet } = item;
-    if (bouquet && sourceId === getItemKey(item))
-      recordRecentlyWatched(receiverId, { channel, bouquet });
-  });
-
   useEffect(() => {
-    if (playingSourceId) recordChannel(playingSourceId);
-  }, [playingSourceId]);
+    const { receiverId, channel, bouquet } = item;
+    if (isPlaying && bouquet) recordRecentlyWatched(receiverId, { channel, bouquet });
+  }, [isPlaying, item]);
 }

@@ -14,8 +14,8 @@ export function useZapping(item: ChannelItem): LiveContent['zap'] {
   const result = useChannels(item.receiverId, item.bouquet?.reference ?? null);
   const entries = result.status === 'ready' ? result.data : [];
   const [lastDirection, setLastDirection] = useState<ZapDirection>('next');
-  const likelyChannel = findAdjacentChannel(entries, item.channel, lastDirection);
-  useInstantZapping(item, likelyChannel);
+  const predictedChannel = findAdjacentChannel(entries, item.channel, lastDirection);
+  useInstantZapping(item, predictedChannel);
 
   function zap(direction: ZapDirection): void {
     // Read from the store: in a rapid series, a swipe can arrive before the last one has rendered.
@@ -28,5 +28,5 @@ export function useZapping(item: ChannelItem): LiveContent['zap'] {
     playImpactHaptic();
   }
 
-  return likelyChannel ? zap : null;
+  return predictedChannel ? zap : null;
 }

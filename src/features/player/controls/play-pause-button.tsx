@@ -7,10 +7,9 @@ import { useNowPlayingRuntime } from '@/features/now-playing/now-playing-context
 import { usePlaybackState } from '@/features/now-playing/use-now-playing';
 import { translate, type MessageKey } from '@/locales/translate';
 import type { PlaybackStatus } from '@/playback/playback-state';
+import { isActiveStatus, isLoadingStatus } from '@/playback/playback-status';
 import { darkColors, fixedColors } from '@/theme/colors';
 import { getHitSlop, radii } from '@/theme/metrics';
-
-import { isActiveStatus, isLoadingStatus } from '../status/playback-status';
 
 interface PlayPauseButtonProps {
   size: number;

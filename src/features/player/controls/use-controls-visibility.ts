@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 
 import { usePlaybackState } from '@/features/now-playing/use-now-playing';
+import { isActiveStatus } from '@/playback/playback-status';
 
 import { useIsScreenReaderEnabled } from '../device/use-is-screen-reader-enabled';
 import { usePlayerSheet } from '../sheets/player-sheet-context';
-import { isActiveStatus } from '../status/playback-status';
 
 const HIDE_DELAY_MS = 4000;
 

@@ -1,8 +1,7 @@
 import type { PlaybackSession } from '@/playback/playback-session';
+import { isActiveStatus } from '@/playback/playback-status';
 import type { MediaControlsState } from '@/services/media-controls';
 import type { Unsubscribe } from '@/services/subscription';
-
-import { isActiveStatus } from '../status/playback-status';
 
 // Time events are at most 1 s apart, so a larger step is a seek.
 const SEEK_THRESHOLD_MS = 3000;

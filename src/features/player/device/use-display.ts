@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
 import { usePlaybackState } from '@/features/now-playing/use-now-playing';
+import { isActiveStatus } from '@/playback/playback-status';
 import { useServices } from '@/services/services-context';
 
-import { isActiveStatus } from '../status/playback-status';
 import { showsVideo, type PlayerLayout } from '../layouts/player-layout';
 import { useDeviceErrorHandler } from './use-device-error-handler';
 

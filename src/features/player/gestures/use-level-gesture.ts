@@ -25,7 +25,7 @@ interface LevelGesture {
   reading: LevelReading | null;
 }
 
-const METER_LINGER_MS = 700;
+const METER_HIDE_DELAY_MS = 700;
 
 /** A vertical swipe: volume on the right half of `areaWidth`, brightness on the left. */
 export function useLevelGesture(areaWidth: number): LevelGesture {
@@ -57,7 +57,7 @@ export function useLevelGesture(areaWidth: number): LevelGesture {
 
   useEffect(() => {
     if (isDragging || !reading) return;
-    const timer = setTimeout(() => setReading(null), METER_LINGER_MS);
+    const timer = setTimeout(() => setReading(null), METER_HIDE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [isDragging, reading]);
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Bouquet } from '@/enigma2/types';
 import { ChannelList } from '@/features/channels/channel-list';
 import { useNowPlayingRuntime } from '@/features/now-playing/now-playing-context';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 interface BouquetChannelsProps {
   receiverId: string;

@@ -6,12 +6,12 @@ import { TintGradient } from '@/components/tint-gradient';
 import { isAudioFileItem } from '@/features/now-playing/player-item';
 import { usePlaybackState } from '@/features/now-playing/use-now-playing';
 import { translate } from '@/locales/translate';
+import { isLoadingStatus } from '@/playback/playback-status';
 import { darkColors, fixedColors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
 
 import { ItemLogo } from '../content/item-logo';
 import { usePlayerContent } from '../content/player-content';
-import { isLoadingStatus } from './playback-status';
 
 interface VideoStatusProps {
   /** The diameter of the play button, whose position the spinner takes. */

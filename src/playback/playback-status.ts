@@ -1,4 +1,4 @@
-import type { PlaybackStatus } from '@/playback/playback-state';
+import type { PlaybackStatus } from './playback-state';
 
 /** The session is waiting for data. */
 export function isLoadingStatus(status: PlaybackStatus): boolean {
