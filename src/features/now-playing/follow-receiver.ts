@@ -1,18 +1,36 @@
 import type { ReceiverClient } from '@/enigma2/receiver-client';
 import type { ReceiverManager } from '@/features/receivers/receiver-manager';
+import { OtherDeviceError } from '@/features/receivers/receiver-status';
 import type { PlaybackSession } from '@/playback/playback-session';
 import type { Unsubscribe } from '@/services/subscription';
 
 import type { NowPlayingStore } from './now-playing-store';
 import { getItemReceiverId } from './player-item';
 
-/** Stops the stream when its receiver is deleted, and moves it when the receiver's address changes. */
+/** What answered at a receiver's address when it was last verified. */
+type Peer = ReceiverClient | 'otherDevice';
+
+/** Stops the stream when its receiver is deleted, and resolves its URL again when the peer changes. */
 export function followReceiver(
   store: NowPlayingStore,
   session: PlaybackSession,
   receiverManager: ReceiverManager,
 ): Unsubscribe {
-  const lastClients = new Map<string, ReceiverClient>();
+  const lastPeers = new Map<string, Peer>();
+  let lastStatus = session.getState().status;
+
+  /** Null while the address is being verified or nothing answers, which leaves the stream alone. */
+  function findPeer(receiverId: string): Peer | null {
+    const { client, failure } = receiverManager.getConnectionState(receiverId);
+    return client ?? (failure instanceof OtherDeviceError ? 'otherDevice' : null);
+  }
+
+  /** The session's resolved URLs hold the password, which must not reach another device. */
+  function handlePeerChange(peer: Peer): void {
+    const { status } = session.getState();
+    const resolvesBeforeOpening = status === 'reconnecting' || status === 'failed';
+    if (peer !== 'otherDevice' || !resolvesBeforeOpening) store.reopen();
+  }
 
   function handleReceiverChange(): void {
     const playingReceiverId = getItemReceiverId(store.getState().item);
@@ -20,16 +38,13 @@ export function followReceiver(
     if (playingReceiverId && !receiverIds.includes(playingReceiverId)) store.stop();
 
     for (const receiverId of receiverIds) {
-      // The client is null while its address is being verified, which leaves the stream alone.
-      const { client } = receiverManager.getConnectionState(receiverId);
-      if (!client) continue;
-      const lastClient = lastClients.get(receiverId) ?? client;
-      lastClients.set(receiverId, client);
-      if (receiverId === playingReceiverId && client !== lastClient) store.reopen();
+      const peer = findPeer(receiverId);
+      if (!peer) continue;
+      const lastPeer = lastPeers.get(receiverId) ?? peer;
+      lastPeers.set(receiverId, peer);
+      if (receiverId === playingReceiverId && peer !== lastPeer) handlePeerChange(peer);
     }
   }
-
-  let lastStatus = session.getState().status;
 
   function handleSessionChange(): void {
     const { status } = session.getState();

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { TEST_LOGIN } from '../../../dev/test-logins';
 import { setAppState } from '../../../tests/support/app-state';
 import { installSkippableClock } from '../../../tests/support/clock';
 import {
@@ -112,6 +113,33 @@ describe('a recording', () => {
     act(() => engine.interruptPlayback());
 
     expect(await screen.findByRole('button', { name: 'Play' })).toBeOnTheScreen();
+  });
+
+  it('keeps playing when its row beside the tablet pane is tapped again', async () => {
+    const { engine } = await launchAndPlay(TITLE, { url, windowSize: 'tablet' });
+    act(() => engine.advanceTime(20_000));
+
+    await act(() => pressCard(TITLE));
+
+    expect(getTimelineText()).toBe('0:20 of 1:48:00');
+    expect(engine.requests).toHaveLength(1);
+  });
+
+  it('drops its URL, which holds the password, when another device takes the address', async () => {
+    const { app, receiver, engine } = await launchAndPlay(TITLE, {
+      url,
+      receiver: { webLogin: TEST_LOGIN },
+    });
+    await pressButton('Pause');
+    await screen.findByRole('button', { name: 'Play' });
+    receiver.injectFault('about', { kind: 'html' });
+
+    act(() => app.services.network.setNetworkType('wifi'));
+    await waitFor(() => expect(engine.state.status).toBe('stopped'));
+    await pressButton('Play');
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(engine.requests).toHaveLength(1);
   });
 
   it('says that its file is missing', async () => {
