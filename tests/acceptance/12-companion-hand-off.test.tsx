@@ -9,8 +9,10 @@ import {
   launchPlayerApp,
   pressButton,
   swipeHorizontally,
+  waitForPlayback,
   waitForStreams,
 } from '../support/player';
+import { fillAddress, fillFields } from '../support/receiver-editor';
 import { createAppWithReceiver, storeFakeReceiver } from '../support/receivers';
 import { createTestApp, startReceiver } from '../support/test-app';
 
@@ -72,6 +74,46 @@ it('replaces the playing channel on a warm start, and Back leaves the Player', a
   expect(router.canGoBack()).toBe(false);
 });
 
+it('lists a linked channel that was not cached as recently watched', async () => {
+  await launchByLink('Terra Wild HD');
+  await screen.findByRole('button', { name: 'Next channel' });
+  await waitForPlayback();
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: 'Back to Terra Wild HD' })).toBeOnTheScreen();
+});
+
+describe('over an editor with unsaved changes', () => {
+  async function openLinkOverEditor() {
+    const setup = await launchPlayerApp({ url: '/receiver-editor' });
+    await screen.findByLabelText('Host');
+    fillFields({ Name: 'Cabin' });
+    act(() => router.navigate(buildLink(setup.receiver.getChannel('Farline News').reference)));
+    return setup;
+  }
+
+  it('keeps the typed text and plays nothing on Cancel', async () => {
+    const { engine } = await openLinkOverEditor();
+
+    await pressButton('Cancel');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Cabin');
+    expect(engine.requests).toEqual([]);
+  });
+
+  it('plays on Discard, and Back returns to the tabs', async () => {
+    const { receiver } = await openLinkOverEditor();
+
+    await pressButton('Discard');
+    await waitForStreams(receiver, ['Farline News']);
+    await pressButton('Back');
+
+    expect(await screen.findByRole('tab', { name: 'Favourites' })).toBeOnTheScreen();
+    expect(router.canGoBack()).toBe(false);
+  });
+});
+
 it('plays on the named receiver, ignoring case', async () => {
   const { app, receiver: activeReceiver } = await createAppWithReceiver();
   const namedReceiver = await startReceiver();
@@ -98,6 +140,19 @@ it('asks for a receiver when there is none', async () => {
   await app.launch(buildLink('1:0:19:283D:3FB:1:C00000:0:0:0:'));
 
   expect(await screen.findByText('Add your receiver first')).toBeOnTheScreen();
+});
+
+it('plays once the missing receiver has been added', async () => {
+  const [app, receiver] = await Promise.all([createTestApp(), startReceiver()]);
+  await app.launch(buildLink(receiver.getChannel('Farline News').reference, 'Cabin'));
+  await pressButton('Add receiver');
+  await screen.findByLabelText('Host');
+  fillFields({ Name: 'Living room' });
+  fillAddress(receiver);
+
+  await pressButton('Save');
+
+  await waitForStreams(receiver, ['Farline News']);
 });
 
 it.each([

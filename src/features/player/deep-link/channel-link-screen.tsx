@@ -11,6 +11,7 @@ import { translate } from '@/locales/translate';
 
 import { LinkProblemPanel } from './link-problem-panel';
 import { channelLinkSchema, resolveChannelLink } from './resolve-channel-link';
+import { useDiscardPrompt } from './use-discard-prompt';
 
 /** `play?ref=&receiver=`: hands over to the Player, or explains why it cannot. */
 export function ChannelLinkScreen(): ReactNode {
@@ -20,6 +21,7 @@ export function ChannelLinkScreen(): ReactNode {
   const database = useDatabase();
   const receivers = useReceivers();
   const isFocused = useIsFocused();
+  const hasUnsavedChanges = useDiscardPrompt();
   const { data: resolution, isError } = useQuery({
     queryKey: [
       'channelLink',
@@ -33,13 +35,13 @@ export function ChannelLinkScreen(): ReactNode {
   const problem = resolution && 'problem' in resolution ? resolution.problem : null;
 
   useEffect(() => {
-    if (!item || !isFocused) return;
+    if (!item || !isFocused || hasUnsavedChanges) return;
     store.play(item);
     store.expand();
     // On iOS an open modal would cover the overlay.
     router.dismissAll();
     router.push('/player');
-  }, [item, isFocused, store]);
+  }, [item, isFocused, hasUnsavedChanges, store]);
 
   return (
     <Screen edges={['top', 'bottom', 'left', 'right']}>
