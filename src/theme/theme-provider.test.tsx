@@ -1,4 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
+import { NavigationBar } from 'expo-navigation-bar';
+import { StatusBar } from 'expo-status-bar';
 import { useColorScheme } from 'react-native';
 
 import { AppText } from '@/components/app-text';
@@ -38,6 +40,18 @@ it('restyles mounted components when the appearance changes', () => {
   screen.rerender(<ThemedSample appearance="light" />);
 
   expect(screen.getByText('On the screen')).toHaveStyle(LIGHT_THEME_TEXT);
+});
+
+it.each([
+  ['dark', 'light'],
+  ['light', 'dark'],
+])('gives the system bars of the %s appearance %s content', (appearance, expectedStyle) => {
+  jest.mocked(useColorScheme).mockReturnValue(expectedStyle);
+
+  render(<ThemedSample appearance={appearance} />);
+
+  expect(screen.UNSAFE_getByType(StatusBar).props.style).toBe(expectedStyle);
+  expect(screen.UNSAFE_getByType(NavigationBar).props.style).toBe(expectedStyle);
 });
 
 it('keeps the dark tokens inside DarkTheme', () => {

@@ -1,9 +1,9 @@
-import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { createContext, use, useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { darkColors, lightColors, type ThemeColors } from './colors';
+import { SystemBarStyle } from './system-bar-style';
 
 type ColorScheme = 'dark' | 'light';
 export type Appearance = ColorScheme | 'system';
@@ -34,7 +34,7 @@ export function ThemeProvider({
 
   return (
     <ThemeContext value={theme}>
-      <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+      <SystemBarStyle background={theme.scheme} />
       {children}
     </ThemeContext>
   );
