@@ -1,5 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { use, useRef, type ReactElement, type RefObject } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/metrics';
@@ -11,7 +13,7 @@ import { useColumnCount } from './use-column-count';
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface CardListProps<Item> extends FlashListProps<Item> {
-  ref?: Ref<FlashListRef<Item>>;
+  ref?: RefObject<FlashListRef<Item> | null>;
   /** Such an item spans every column and has no gap below it. */
   isFullWidth?: (item: Item) => boolean;
   isRefreshing?: boolean;
@@ -19,7 +21,18 @@ interface CardListProps<Item> extends FlashListProps<Item> {
   bottomPadding?: number;
 }
 
+/** A component of its own, because `useScrollToTop` throws outside a navigator's screen. */
+function ScrollToTopOnTabPress({
+  listRef,
+}: {
+  listRef: Parameters<typeof useScrollToTop>[0];
+}): null {
+  useScrollToTop(listRef);
+  return null;
+}
+
 export function CardList<Item>({
+  ref,
   renderItem,
   isFullWidth,
   isRefreshing = false,
@@ -29,6 +42,9 @@ export function CardList<Item>({
 }: CardListProps<Item>): ReactElement {
   const { colors } = useTheme();
   const { columnCount, onLayout } = useColumnCount();
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? ownRef;
+  const isInTab = use(BottomTabBarHeightContext) !== undefined;
 
   const refreshControl = onRefresh ? (
     <RefreshControl
@@ -42,7 +58,9 @@ export function CardList<Item>({
 
   return (
     <View style={styles.container} onLayout={onLayout}>
+      {isInTab && <ScrollToTopOnTabPress listRef={listRef} />}
       <FlashList
+        ref={listRef}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { writeFileSync } from 'node:fs';
+import { ScrollView } from 'react-native';
 
 import { openNodeDatabase } from '../../../../dev/fakes/node-database';
 import { findCard, selectTab } from '../../../../tests/support/channel-list';
@@ -155,6 +156,15 @@ it('cancels a waiting download', async () => {
   await pressButton('Cancel download: Second');
 
   await waitFor(() => expect(screen.queryByText('Second')).toBeNull());
+});
+
+it('scrolls to the top when its selected tab is pressed', async () => {
+  await launchWithQueue();
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+  await selectTab('Downloads');
+
+  await waitFor(() => expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 })));
 });
 
 describe('a finished download', () => {
