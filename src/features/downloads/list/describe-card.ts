@@ -18,10 +18,9 @@ export function describeState(download: Download, hasReceiver: boolean): string 
   if (failure) return failure.title;
   if (state === 'downloading') return getDownloadLabel(download);
   if (waitReason) return translate(`downloads.waitReasons.${waitReason}`);
+  if (state !== 'done') {
+    return joinDetails(getDownloadLabel(download), describeAmount(download, receivedBytes));
+  }
   const removalNote = hasReceiver ? null : translate('downloads.receiverRemoved');
-  if (state === 'done') return joinDetails(describeAmount(download, 0), removalNote);
-  return joinDetails(
-    getDownloadLabel(download),
-    removalNote ?? describeAmount(download, receivedBytes),
-  );
+  return joinDetails(describeAmount(download, 0), removalNote);
 }

@@ -22,8 +22,7 @@ export function getTrailingAction(download: Download, hasReceiver: boolean): Dow
     case 'downloading':
       return 'pause';
     case 'paused':
-      if (getWaitReason(download)) return 'pause';
-      return hasReceiver ? 'resume' : 'delete';
+      return getWaitReason(download) ? 'pause' : 'resume';
     case 'failed':
       return hasReceiver ? 'retry' : 'delete';
     case 'done':

@@ -10,7 +10,7 @@ import { useDownloadsContext } from '../use-downloads';
 import { usePlayDownload } from '../use-play-download';
 import type { DownloadAction } from './download-actions';
 
-export interface OpenSheet {
+interface OpenSheet {
   kind: 'menu' | 'confirmDeletion';
   downloadId: string;
 }

@@ -209,13 +209,37 @@ describe('network', () => {
       `${secondId}.0.ts`,
     ]);
   });
+});
 
-  it('fails an unfinished download when its receiver is deleted', async () => {
+describe('deleting the receiver', () => {
+  const RECEIVER_REMOVED = { failure: { title: 'Not finished, receiver removed' } };
+
+  it('fails a running download', async () => {
     const { harness, id } = await launchStalledDownload();
 
     await harness.receivers.deleteReceiver(harness.receiverId);
 
-    await harness.waitForDownload(id, { failure: { title: 'Not finished, receiver removed' } });
+    await harness.waitForDownload(id, RECEIVER_REMOVED);
+  });
+
+  it('fails a paused download', async () => {
+    const { harness, id } = await launchStalledDownload();
+    harness.queue.pause(id);
+
+    await harness.receivers.deleteReceiver(harness.receiverId);
+
+    await harness.waitForDownload(id, RECEIVER_REMOVED);
+  });
+
+  it('replaces an error that asks for a retry', async () => {
+    const harness = await launchQueue();
+    harness.failNextTransfer({ kind: 'html' });
+    const id = await harness.enqueue(harness.addRecording('Film', [FILM]));
+    await harness.waitForDownload(id, { state: 'failed' });
+
+    await harness.receivers.deleteReceiver(harness.receiverId);
+
+    await harness.waitForDownload(id, RECEIVER_REMOVED);
   });
 });
 

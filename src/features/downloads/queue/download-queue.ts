@@ -16,7 +16,7 @@ export interface StorageShortage {
   freeBytes: number;
 }
 
-export type EnqueueResult =
+type EnqueueResult =
   | { outcome: 'added' | 'duplicate'; download: Download }
   | ({ outcome: 'notEnoughStorage' } & StorageShortage);
 

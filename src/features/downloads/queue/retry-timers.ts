@@ -2,7 +2,7 @@ const FIRST_DELAY_MS = 1000;
 const MAX_DELAY_MS = 15_000;
 
 /** Exponential backoff for each interrupted download. */
-export interface RetryTimers {
+interface RetryTimers {
   isWaiting(downloadId: string): boolean;
   startTimer(downloadId: string): void;
   /** Ends the wait, and makes the next one the shortest. */

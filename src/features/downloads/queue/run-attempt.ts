@@ -8,7 +8,7 @@ import { getRequiredBytes } from './required-space';
 import { fetchSourceParts, getTotalBytes, isSameVersion } from './source-parts';
 import { transferParts } from './transfer-parts';
 
-export interface Attempt {
+interface Attempt {
   download: Download;
   signal: AbortSignal;
   saveChanges(changes: Partial<Download>): Promise<void>;

@@ -16,7 +16,7 @@ import { createRetryTimers } from './retry-timers';
 import { runAttempt } from './run-attempt';
 
 /** Runs the pending downloads of a store, one at a time and oldest first. */
-export interface Scheduler {
+interface Scheduler {
   /** Call after each change of the downloads, the receivers or the preferences. */
   schedule(): void;
   /** Null stops the scheduler. Restarts a running transfer, whose address is no longer verified. */
@@ -43,8 +43,10 @@ export function createScheduler(
   let running: RunningAttempt | null = null;
 
   /** The status that keeps `download` from running, whatever the receiver would answer. */
-  function getBlockingStatus({ receiverId }: Download): DownloadStatus | null {
-    if (!receivers.findReceiver(receiverId)) return getFailureStatus('receiverRemoved');
+  function getBlockingStatus(download: Download): DownloadStatus | null {
+    if (download.state === 'done') return null;
+    if (!receivers.findReceiver(download.receiverId)) return getFailureStatus('receiverRemoved');
+    if (!isPending(download)) return null;
     if (networkType === 'none') return createPausedStatus('noNetwork');
     const needsWifi = networkType !== 'wifi' && preferences.get('downloadsOnWifiOnly');
     return needsWifi ? createPausedStatus('noWifi') : null;
@@ -54,7 +56,7 @@ export function createScheduler(
     const status = getBlockingStatus(download);
     if (!status) {
       if (isBlockedByNetwork(download)) void store.update(download.id, QUEUED);
-    } else if (status.state !== download.state || status.pauseReason !== download.pauseReason) {
+    } else if (!isSameStatus(status, download)) {
       void interrupt(download.id);
       void store.update(download.id, status);
     }
@@ -75,7 +77,7 @@ export function createScheduler(
 
   function schedule(): void {
     if (networkType === null) return;
-    store.getDownloads().filter(isPending).forEach(applyBlockingStatus);
+    store.getDownloads().forEach(applyBlockingStatus);
     const download = running ? undefined : findNextDownload();
     if (!download) return;
 
@@ -150,6 +152,14 @@ export function createScheduler(
       schedule();
     },
   };
+}
+
+function isSameStatus(first: DownloadStatus, second: DownloadStatus): boolean {
+  return (
+    first.state === second.state &&
+    first.pauseReason === second.pauseReason &&
+    first.failure?.title === second.failure?.title
+  );
 }
 
 function isBlockedByNetwork({ pauseReason }: Download): boolean {
