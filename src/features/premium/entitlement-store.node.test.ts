@@ -68,6 +68,17 @@ describe('refresh', () => {
     expect(store.getEntitlement()).toMatchObject({ premium: true, source: 'cache' });
   });
 
+  it('keeps a purchase whose cache write failed while the store is unreachable', async () => {
+    await database.exec('PRAGMA query_only = ON');
+    const store = createStore();
+    await store.runTransaction('purchase');
+    await billing.setMode('timeout');
+
+    await store.refresh();
+
+    expect(store.getEntitlement()).toMatchObject({ premium: true, source: 'cache' });
+  });
+
   it('caches a lapse', async () => {
     const store = createStore();
     await store.runTransaction('purchase');

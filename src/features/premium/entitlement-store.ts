@@ -1,6 +1,7 @@
 import type { Database } from '@/database/database';
 import type { DiagnosticsLog } from '@/features/diagnostics/diagnostics-log';
 import { BillingError, type Billing, type Entitlement } from '@/services/billing';
+import { createEmitter, type Unsubscribe } from '@/services/subscription';
 
 import { applyBillingTimeout } from './billing-timeout';
 import { readCachedEntitlement, writeCachedEntitlement } from './entitlement-table';
@@ -24,7 +25,7 @@ export type TransactionOutcome =
 export interface EntitlementStore {
   /** Undefined until the first refresh or transaction has finished. */
   getEntitlement(): Entitlement | undefined;
-  subscribe(listener: () => void): () => void;
+  subscribe(listener: () => void): Unsubscribe;
   /** Asks the store, and falls back to the last known entitlement. */
   refresh(): Promise<void>;
   /** Has no timeout: the store shows its own dialog and waits for the user. */
@@ -36,13 +37,13 @@ export function createEntitlementStore(
   database: Database,
   log: DiagnosticsLog,
 ): EntitlementStore {
-  const listeners = new Set<() => void>();
+  const emitter = createEmitter();
   let entitlement: Entitlement | undefined;
   let transactionCount = 0;
 
   async function applyEntitlement(next: Entitlement): Promise<void> {
     entitlement = next;
-    listeners.forEach((listener) => listener());
+    emitter.emit();
     if (next.source === 'store') await writeCachedEntitlement(database, next);
   }
 
@@ -51,9 +52,10 @@ export function createEntitlementStore(
       return await applyBillingTimeout(billing.getEntitlement(), ENTITLEMENT_TIMEOUT_MS);
     } catch (error) {
       // A build without a store fails on every foreground transition, which would fill the log.
-      if (getStoreFailure(error) !== 'unavailable')
+      if (getStoreFailure(error) !== 'unavailable') {
         void log.write('billing', 'getEntitlement failed', error);
-      return readCachedEntitlement(database);
+      }
+      return entitlement ? { ...entitlement, source: 'cache' } : readCachedEntitlement(database);
     }
   }
 
@@ -63,10 +65,7 @@ export function createEntitlementStore(
 
   return {
     getEntitlement: () => entitlement,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: emitter.subscribe,
     async refresh() {
       const initialTransactionCount = transactionCount;
       try {
