@@ -19,9 +19,16 @@ export const LIBRARIES: readonly Library[] = [
     packageNames: [],
   },
   {
+    name: 'VLCKit',
+    licence: 'LGPL-2.1',
+    copyright: "Copyright (C) Pierre d'Herbemont, VLC authors and VideoLAN",
+    sourceUrl: 'https://code.videolan.org/videolan/VLCKit',
+    packageNames: [],
+  },
+  {
     name: 'AndroidX Media3',
     licence: 'Apache-2.0',
-    copyright: 'Copyright The Android Open Source Project',
+    copyright: 'Copyright (C) The Android Open Source Project',
     sourceUrl: 'https://github.com/androidx/media',
     packageNames: [],
   },
@@ -112,7 +119,7 @@ export const LIBRARIES: readonly Library[] = [
   {
     name: 'Ionicons',
     licence: 'MIT',
-    copyright: 'Copyright (c) 2015-present Ionic',
+    copyright: 'Copyright (c) 2015-present Ionic (http://ionic.io/)',
     sourceUrl: 'https://github.com/ionic-team/ionicons',
     packageNames: [],
   },
