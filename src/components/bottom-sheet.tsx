@@ -44,7 +44,12 @@ function OpenSheet({
   return (
     <WindowOverlay onRequestClose={dismiss}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
-      <View style={[styles.frame, { paddingTop: insets.top }]}>
+      <View
+        style={[
+          styles.frame,
+          { paddingTop: insets.top, paddingRight: insets.right, paddingLeft: insets.left },
+        ]}
+      >
         <Pressable
           role="button"
           aria-label={translate('components.closeSheet')}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { fixedColors, type ColorToken } from '@/theme/colors';
 import { radii } from '@/theme/metrics';
@@ -11,28 +11,15 @@ interface ProgressBarProps {
   height?: number;
   color?: ColorToken;
   isOnTint?: boolean;
-  /** Without a label the bar is decorative. */
-  label?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-function getAccessibilityProps(label: string, percent: number): ViewProps {
-  return {
-    accessible: true,
-    role: 'progressbar',
-    'aria-label': label,
-    'aria-valuemin': 0,
-    'aria-valuemax': 100,
-    'aria-valuenow': Math.round(percent),
-  };
-}
-
+/** Decorative: the adjacent text must state the progress. */
 export function ProgressBar({
   progress,
   height = 3,
   color = 'actionFill',
   isOnTint = false,
-  label,
   style,
 }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
@@ -40,10 +27,7 @@ export function ProgressBar({
   const trackColor = isOnTint ? fixedColors.translucentTrack : colors.neutralFill;
 
   return (
-    <View
-      {...(label ? getAccessibilityProps(label, percent) : undefined)}
-      style={[styles.track, { height, backgroundColor: trackColor }, style]}
-    >
+    <View style={[styles.track, { height, backgroundColor: trackColor }, style]}>
       <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }]} />
     </View>
   );

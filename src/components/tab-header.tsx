@@ -21,7 +21,7 @@ interface TabHeaderProps extends PropsWithChildren {
 export function TabHeader({ title, subtitle, children }: TabHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <View style={styles.titles}>
+      <View style={[styles.titles, subtitle && styles.truncatedTitles]}>
         <AppText role="heading" variant="headingLarge" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </AppText>
@@ -54,12 +54,18 @@ const styles = StyleSheet.create({
   header: {
     minHeight: 60,
     flexDirection: 'row',
+    // With large text the buttons move below the title.
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
+    paddingVertical: spacing.xs,
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
   },
-  titles: { flex: 1, gap: 2, paddingVertical: spacing.xs },
+  titles: { flexGrow: 1, maxWidth: '100%', gap: 2 },
+  // A long subtitle must not displace the buttons.
+  truncatedTitles: { flexBasis: 0 },
   subtitle: {
     flexDirection: 'row',
     alignItems: 'center',

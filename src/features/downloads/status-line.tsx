@@ -12,7 +12,6 @@ interface StatusLineProps {
   color: ColorToken;
   /** Default: `color`. */
   textColor?: ColorToken;
-  lineCount?: number;
 }
 
 export function StatusLine({
@@ -20,17 +19,11 @@ export function StatusLine({
   text,
   color,
   textColor = color,
-  lineCount = 1,
 }: StatusLineProps): ReactElement {
   return (
     <View style={styles.line}>
       <Icon name={icon} size={14} color={color} />
-      <AppText
-        variant="captionText"
-        color={textColor}
-        numberOfLines={lineCount}
-        style={styles.text}
-      >
+      <AppText variant="captionText" color={textColor} style={styles.text}>
         {text}
       </AppText>
     </View>

@@ -17,6 +17,8 @@ import { usePaywallRequest } from './use-paywall-request';
 
 // In a shorter window the hero would push the benefits out of view.
 const MIN_HEIGHT_FOR_HERO = 700;
+// Beyond this, a long German word no longer fits a line.
+const MAX_HEADLINE_SCALE = 1.4;
 
 export function PaywallScreen(): ReactElement {
   const { colors } = useTheme();
@@ -35,7 +37,13 @@ export function PaywallScreen(): ReactElement {
           {(preview !== undefined || height >= MIN_HEIGHT_FOR_HERO) && (
             <PaywallHero preview={preview} />
           )}
-          <AppText role="heading" variant="displayHeading" align="center" style={styles.headline}>
+          <AppText
+            role="heading"
+            variant="displayHeading"
+            align="center"
+            maxFontSizeMultiplier={MAX_HEADLINE_SCALE}
+            style={styles.headline}
+          >
             {translate('premium.headline')}
           </AppText>
           <BenefitList />

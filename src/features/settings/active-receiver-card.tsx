@@ -40,7 +40,7 @@ export function ActiveReceiverCard(): ReactElement {
           <Icon name={receiver ? 'tv-outline' : 'add'} size={24} />
         </View>
         <View style={styles.texts}>
-          <AppText variant="headingSmall" numberOfLines={1}>
+          <AppText variant="headingSmall" numberOfLines={2}>
             {title}
           </AppText>
           <View style={styles.inline}>
@@ -48,7 +48,7 @@ export function ActiveReceiverCard(): ReactElement {
             <AppText
               variant="detailText"
               color="textSecondary"
-              numberOfLines={1}
+              numberOfLines={2}
               style={styles.detail}
             >
               {detail}

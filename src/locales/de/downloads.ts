@@ -5,7 +5,7 @@ export const downloads: typeof english = {
   localFiles: 'Dateien',
   storageUsed: 'geladen',
   storageFree: '%{size} frei',
-  inProgress: 'In Arbeit',
+  inProgress: 'Ausstehend',
   downloaded: 'Geladen',
   emptyTitle: 'Noch keine Downloads',
   emptyMessage: 'Lade eine Aufnahme herunter und sieh sie überall, auch ohne Netz.',
@@ -51,7 +51,7 @@ export const downloads: typeof english = {
   alreadyDownloaded: 'Bereits geladen',
   startFailed: 'Der Download konnte nicht gestartet werden',
   shortage:
-    'Mit diesem brauchen deine Downloads %{required}, frei sind %{free}. Lösche etwas und versuche es erneut.',
+    'Mit dieser Aufnahme brauchen deine Downloads %{required}, frei sind %{free}. Lösche etwas und versuche es erneut.',
   failures: {
     notEnoughStorage: {
       title: 'Nicht genug Speicher',

@@ -64,7 +64,7 @@ export function DownloadCard({ download, onAction }: DownloadCardProps): ReactEl
       }
     >
       <View style={styles.lines}>
-        <AppText variant="headingSmall" numberOfLines={1}>
+        <AppText variant="headingSmall" numberOfLines={2}>
           {recording.title}
         </AppText>
         <DownloadDetails download={download} stateText={stateText} />

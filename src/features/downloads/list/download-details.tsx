@@ -20,11 +20,11 @@ function TransferDetails({ download }: { download: Download }): ReactElement {
   const progress = useDownloadProgress(download);
   return (
     <>
-      <AppText variant="detailText" color="textSecondary" numberOfLines={1}>
+      <AppText variant="detailText" color="textSecondary">
         {describeProgress(download, progress.receivedBytes)}
       </AppText>
       <ProgressBar progress={getFraction(download, progress.receivedBytes)} style={styles.bar} />
-      <AppText variant="captionText" color="textTertiary" numberOfLines={1}>
+      <AppText variant="captionText" color="textTertiary">
         {describeSpeed(download, progress)}
       </AppText>
     </>
@@ -37,7 +37,7 @@ export function DownloadDetails({ download, stateText }: DownloadDetailsProps): 
     case 'downloading':
       return <TransferDetails download={download} />;
     case 'failed':
-      return <StatusLine icon="alert-circle" color="errorText" text={stateText} lineCount={2} />;
+      return <StatusLine icon="alert-circle" color="errorText" text={stateText} />;
     case 'done':
       return (
         <>
@@ -49,14 +49,13 @@ export function DownloadDetails({ download, stateText }: DownloadDetailsProps): 
             color="successText"
             textColor="textTertiary"
             text={stateText}
-            lineCount={2}
           />
         </>
       );
     default:
       return (
         <>
-          <AppText variant="detailText" color="textSecondary" numberOfLines={2}>
+          <AppText variant="detailText" color="textSecondary">
             {stateText}
           </AppText>
           {download.receivedBytes > 0 && (
@@ -67,7 +66,7 @@ export function DownloadDetails({ download, stateText }: DownloadDetailsProps): 
             />
           )}
           {getWaitReason(download) && (
-            <AppText variant="captionText" color="textTertiary" numberOfLines={1}>
+            <AppText variant="captionText" color="textTertiary">
               {describeAmount(download, download.receivedBytes)}
             </AppText>
           )}
