@@ -1,4 +1,5 @@
 import type { Database } from '@/database/database';
+import { createEmitter, type Unsubscribe } from '@/services/subscription';
 
 import { preferencesSchema, type PreferenceName, type Preferences } from './preferences';
 
@@ -6,7 +7,7 @@ export interface PreferenceStore {
   get<Name extends PreferenceName>(name: Name): Preferences[Name];
   /** Takes effect once stored; a rejected write leaves the previous value. */
   set<Name extends PreferenceName>(name: Name, value: Preferences[Name]): Promise<void>;
-  subscribe(listener: () => void): () => void;
+  subscribe(listener: () => void): Unsubscribe;
 }
 
 export async function loadPreferenceStore(database: Database): Promise<PreferenceStore> {
@@ -16,7 +17,7 @@ export async function loadPreferenceStore(database: Database): Promise<Preferenc
   const preferences = preferencesSchema.parse(
     Object.fromEntries(rows.map((row) => [row.name, JSON.parse(row.json)])),
   );
-  const listeners = new Set<() => void>();
+  const emitter = createEmitter();
 
   return {
     get: (name) => preferences[name],
@@ -26,11 +27,8 @@ export async function loadPreferenceStore(database: Database): Promise<Preferenc
         JSON.stringify(value),
       ]);
       preferences[name] = value;
-      listeners.forEach((listener) => listener());
+      emitter.emit();
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: emitter.subscribe,
   };
 }

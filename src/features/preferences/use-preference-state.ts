@@ -1,7 +1,8 @@
 import { useToast } from '@/components/toast';
+import { translate } from '@/locales/translate';
+
 import type { PreferenceName, Preferences } from './preferences';
 import { usePreference, usePreferenceStore } from './use-preference';
-import { translate } from '@/locales/translate';
 
 /** Returns a function that shows a toast when `write` rejects. */
 export function useWriteFailureToast(): (write: Promise<void>) => void {

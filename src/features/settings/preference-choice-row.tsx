@@ -4,7 +4,6 @@ import type { IconName } from '@/components/icon';
 import { OptionSheet } from '@/components/option-sheet';
 import { SettingRow } from '@/components/setting-row';
 import type { PreferenceName, Preferences } from '@/features/preferences/preferences';
-
 import { usePreferenceState } from '@/features/preferences/use-preference-state';
 
 interface Choice<Value> {

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import type { SettingRowProps } from '@/components/setting-row';
 import { SwitchRow } from '@/components/switch-row';
 import type { PreferenceName, Preferences } from '@/features/preferences/preferences';
-
 import { usePreferenceState } from '@/features/preferences/use-preference-state';
 
 type BooleanPreferenceName = {

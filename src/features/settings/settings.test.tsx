@@ -6,6 +6,8 @@ import { loadPreferenceStore } from '@/features/preferences/preference-store';
 import { setLocale } from '@/locales/locale';
 
 import { setAppState } from '../../../tests/support/app-state';
+import { selectTab } from '../../../tests/support/channel-list';
+import { launchPlayerApp, pressCard } from '../../../tests/support/player';
 import { launchWithReceiver } from '../../../tests/support/receivers';
 import { createTestApp } from '../../../tests/support/test-app';
 import { buildDiagnosticsReport } from './diagnostics/diagnostics-report';
@@ -124,6 +126,22 @@ describe('the receiver', () => {
     await screen.findByRole('button', { name: 'Away or on mobile data, Low' });
     expect(await readStoredPreference(app, 'awayQuality')).toBe('low');
     expect(screen.getByRole('button', { name: 'At home, Original' })).toBeOnTheScreen();
+  });
+
+  it('streams on mobile data in the quality chosen for it', async () => {
+    const { app, engine } = await launchPlayerApp({
+      url: '/settings',
+      receiver: { transcoding: 'in-process' },
+    });
+    await press('button', 'Away or on mobile data, Medium');
+    await press('radio', 'Low');
+    await screen.findByRole('button', { name: 'Away or on mobile data, Low' });
+    act(() => app.services.network.setNetworkType('cellular'));
+    await selectTab('TV');
+
+    await pressCard('Aurora One HD');
+
+    await waitFor(() => expect(engine.requests[0].url).toContain('bitrate=800000'));
   });
 
   it('has no quality defaults without an encoder', async () => {

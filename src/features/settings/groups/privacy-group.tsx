@@ -6,9 +6,8 @@ import { SettingRow } from '@/components/setting-row';
 import { SwitchRow } from '@/components/switch-row';
 import { useDiagnosticsLog } from '@/features/diagnostics/use-diagnostics-log';
 import { usePreference } from '@/features/preferences/use-preference';
-import { translate } from '@/locales/translate';
-
 import { useWriteFailureToast } from '@/features/preferences/use-preference-state';
+import { translate } from '@/locales/translate';
 
 export function PrivacyGroup(): ReactElement {
   const log = useDiagnosticsLog();
