@@ -11,7 +11,9 @@ interface Fiber {
  * fiber. `useWindowDimensions().fontScale` stays 1.
  */
 export function enlargeText(page: Page, fontScale: number): Promise<void> {
-  const texts = page.locator(':is([dir=auto], input, textarea):not([data-enlarged])');
+  const texts = page.locator(
+    ':is([dir=auto], [dir=auto] span, input, textarea):not([data-enlarged])',
+  );
   return texts.evaluateAll((elements, defaultScale) => {
     for (const element of elements) {
       let fiber: Fiber | null = Object.entries(element).find(([key]) =>

@@ -1,3 +1,5 @@
+import type { NetworkType } from '@/services/network';
+
 import { addReceiver } from '../../e2e/support/add-receiver';
 import { getDownloadButton, openTab, requestDownload } from '../../e2e/support/download-steps';
 import { getCard } from '../../e2e/support/player-steps';
@@ -9,6 +11,11 @@ const FAILED = 'Alpine Cup: Downhill';
 const PAUSED = 'Street Pantry';
 const RUNNING = 'The Salt Road';
 const WAITING = 'The Harbour Inspector';
+const GROWTH_INTERVAL_MS = 100;
+
+async function setNetworkType(app: PreviewApp, networkType: NetworkType): Promise<void> {
+  await app.page.evaluate(`previewFakes.network.setNetworkType("${networkType}")`);
+}
 
 async function setFreeSpace(app: PreviewApp, freeBytes: number): Promise<void> {
   await app.page.evaluate(`navigator.storage.estimate = async () => ({ quota: ${freeBytes} }); 0`);
@@ -58,7 +65,7 @@ const requestScene: Scene = {
 
     await app.getControl('button', 'common.ok').click();
     await setFreeSpace(app, 41e9);
-    await app.page.evaluate('previewFakes.network.setNetworkType("cellular")');
+    await setNetworkType(app, 'cellular');
     await requestDownload(app, RUNNING);
     await app.page.getByText(app.translate('downloads.startsOnWifi')).waitFor();
     await capture('starts-on-wifi');
@@ -98,14 +105,26 @@ const listScene: Scene = {
     await capture('delete-confirmation');
     await app.getControl('button', 'common.delete').click();
 
-    await app.page.evaluate('previewFakes.network.setNetworkType("cellular")');
+    await setNetworkType(app, 'cellular');
     await capture('waiting-for-wifi');
-    receiver.startRecording('Terra Wild HD', receiver.getRecording(RUNNING).path);
-    await app.page.evaluate('previewFakes.network.setNetworkType("wifi")');
+    const { path } = receiver.getRecording(RUNNING);
+    const content = receiver.readFile(path);
+    // A file that keeps growing holds the state, which otherwise lasts a second.
+    let addedBytes = 0;
+    const growth = setInterval(() => {
+      receiver.writeFile(path, Buffer.concat([content, Buffer.alloc(++addedBytes)]));
+    }, GROWTH_INTERVAL_MS).unref();
+    await setNetworkType(app, 'wifi');
+    await app.page.getByText(app.translate('downloads.waitReasons.sourceChanged')).waitFor();
+    await capture('recording-changed');
+    clearInterval(growth);
+    await setNetworkType(app, 'cellular');
+    receiver.startRecording('Terra Wild HD', path);
+    await setNetworkType(app, 'wifi');
     await app.page.getByText(app.translate('downloads.waitReasons.stillRecording')).waitFor();
     await capture('waiting-for-recording');
     await receiver.stop();
-    await app.page.evaluate('previewFakes.network.setNetworkType("wifi")');
+    await setNetworkType(app, 'wifi');
     await app.page.getByText(app.translate('downloads.waitReasons.unreachable')).first().waitFor();
     await capture('waiting-for-receiver');
 
@@ -116,4 +135,24 @@ const listScene: Scene = {
   },
 };
 
-export const scenes = [requestScene, listScene];
+/** Holds the listing of the downloads directory until `failListing()` rejects it. */
+const HOLD_LISTING_SCRIPT = `
+  const listing = new Promise((_resolve, reject) => (window.failListing = reject));
+  FileSystemDirectoryHandle.prototype.keys = async function* () { await listing; };
+`;
+
+const loadScene: Scene = {
+  name: 'downloads-load',
+  async run(app, capture) {
+    await app.page.addInitScript(HOLD_LISTING_SCRIPT);
+    await app.open('/downloads');
+    await app.getControl('progressbar', 'components.loading').waitFor();
+    await capture('pending');
+
+    await app.page.evaluate('failListing(new Error("EIO"))');
+    await app.getControl('heading', 'downloads.loadFailed').waitFor();
+    await capture('failed');
+  },
+};
+
+export const scenes = [loadScene, requestScene, listScene];

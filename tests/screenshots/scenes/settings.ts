@@ -55,4 +55,18 @@ const diagnosticsScene: Scene = {
   },
 };
 
-export const scenes = [settingsScene, diagnosticsScene];
+/** Phones show sheets in landscape above the Player; Settings has the longest and the shortest. */
+const landscapeSheetScene: Scene = {
+  name: 'sheet',
+  variantNames: ['landscape'],
+  async run(app, capture) {
+    await openSettings(app);
+    await clickSettingRow(app, 'settings.playback.seekStep');
+    await capture('short');
+    await app.page.getByRole('radio', { checked: true }).click();
+    await clickSettingRow(app, 'settings.playback.subtitleLanguage');
+    await capture('long');
+  },
+};
+
+export const scenes = [landscapeSheetScene, settingsScene, diagnosticsScene];
