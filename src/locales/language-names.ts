@@ -3,7 +3,7 @@ import { translate } from './translate';
 
 export type LanguageCode = keyof typeof languages;
 
-export function isLanguageCode(code: string): code is LanguageCode {
+function isLanguageCode(code: string): code is LanguageCode {
   return Object.hasOwn(languages, code);
 }
 
