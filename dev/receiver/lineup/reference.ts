@@ -1,5 +1,4 @@
 // Independent of the app's parser on purpose: a shared mistake would pass every test.
-const FLAG_DIRECTORY = 1;
 export const FLAG_MARKER = 64;
 export const FLAG_GROUP = 128;
 export const FLAG_NUMBERED = 256;
