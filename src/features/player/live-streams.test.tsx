@@ -102,6 +102,19 @@ describe('failures', () => {
     await waitForPlayback();
   });
 
+  it('shows Back again while it reconnects', async () => {
+    installSkippableClock();
+    const { receiver } = await launchAndPlay(CHANNEL);
+    await advanceClock(4000);
+    expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+    receiver.injectFault('stream', { kind: 'hold' });
+
+    receiver.dropStreams();
+
+    await screen.findByText('Reconnecting…');
+    expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
+  });
+
   it('reconnects a stream that was lost', async () => {
     const { receiver } = await launchAndPlay(CHANNEL);
 

@@ -123,7 +123,7 @@ export const player: typeof english = {
     missingFileDetail: 'Sie wurde eventuell verschoben oder gelöscht.',
     unsupportedFormat: 'Dieses Dateiformat lässt sich nicht abspielen',
     unsupportedChannel: 'Dieser Sender läuft nur am Receiver',
-    tunableChannels: 'Sender, die jetzt laufen',
+    tunableChannels: 'Jetzt verfügbare Sender',
   },
   deepLink: {
     title: 'Sender öffnen',

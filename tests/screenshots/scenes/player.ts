@@ -18,6 +18,13 @@ function closeSheet(app: PreviewApp): Promise<void> {
   return app.getControl('button', 'components.closeSheet').click({ position: { x: 10, y: 10 } });
 }
 
+async function scrubToEnd(app: PreviewApp): Promise<void> {
+  const box = await app.getControl('slider', 'player.controls.seekbar').boundingBox();
+  if (!box) throw new Error('The seekbar has no bounding box');
+  const y = box.y + box.height / 2;
+  await app.swipe({ x: box.x + box.width / 2, y }, { x: box.x + box.width - 2, y });
+}
+
 export const scenes: Scene[] = [
   {
     name: 'player-live',
@@ -53,7 +60,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'player-landscape',
-    variantNames: ['dark', 'small-german'],
+    variantNames: ['dark', 'small-german', 'large-text'],
     async run(app, capture) {
       await addReceiver(app);
       await playFromList(app, 'Aurora One HD');
@@ -69,6 +76,11 @@ export const scenes: Scene[] = [
       await capture('controls');
       await pressButton(app, 'player.controls.channels');
       await capture('channel-panel');
+      app.receiver.setOptions({ signals: { 'Farline News': 'no-signal' } });
+      await getCard(app, 'Farline News').click();
+      await pressButton(app, 'player.controls.closeChannels');
+      await app.getControl('button', 'player.failure.next').waitFor();
+      await capture('failed');
     },
   },
   {
@@ -78,11 +90,15 @@ export const scenes: Scene[] = [
       await app.getControl('tab', 'components.tabs.radio').click();
       await playFromList(app, 'Blue Hour Lounge');
       await capture('playing');
+      app.receiver.injectFault('stream', { kind: 'status', status: 503 });
+      await pressButton(app, 'player.controls.nextChannel');
+      await app.page.getByText(app.translate('receiverErrors.httpStatus.detail')).waitFor();
+      await capture('failed');
     },
   },
   {
     name: 'player-radio-phone',
-    variantNames: ['dark', 'light'],
+    variantNames: ['dark', 'light', 'large-text'],
     async run(app, capture) {
       await addReceiver(app);
       await app.getControl('tab', 'components.tabs.radio').click();
@@ -97,7 +113,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'player-movie',
-    variantNames: ['dark', 'small-german', 'tablet'],
+    variantNames: ['dark', 'small-german', 'tablet', 'large-text'],
     receiver: { hasFullSizeRecordings: true },
     async run(app, capture) {
       await addReceiver(app);
@@ -120,6 +136,18 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'player-ended',
+    variantNames: ['dark', 'tablet'],
+    async run(app, capture) {
+      await addReceiver(app);
+      await app.getControl('tab', 'components.tabs.movies').click();
+      await playFromList(app, 'Test Card');
+      await scrubToEnd(app);
+      await app.getControl('button', 'player.controls.replay').waitFor();
+      await capture('replay');
+    },
+  },
+  {
     name: 'player-failure',
     receiver: { tunerCount: 1 },
     async run(app, capture) {
@@ -139,15 +167,17 @@ export const scenes: Scene[] = [
   },
   {
     name: 'player-interrupted',
-    variantNames: ['dark', 'small-german'],
+    variantNames: ['dark', 'small-german', 'large-text'],
     async run(app, capture) {
       await addReceiver(app);
       await playFromList(app, 'Terra Wild HD');
       await revealControls(app);
       await pressButton(app, 'player.controls.pause');
       await capture('paused');
+      app.receiver.injectFault('stream', { kind: 'stall', afterBytes: 300_000 }, { count: 1 });
       await pressButton(app, 'player.controls.play');
-      await waitForMotion(app);
+      await app.page.getByLabel(app.translate('player.status.buffering')).waitFor();
+      await capture('buffering');
       app.receiver.injectFault('stream', { kind: 'hold' });
       app.receiver.dropStreams();
       await app.page.getByText(app.translate('player.status.reconnecting')).waitFor();
@@ -156,7 +186,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'player-local',
-    variantNames: ['dark', 'small-german'],
+    variantNames: ['dark', 'small-german', 'large-text'],
     async run(app, capture) {
       const fileChooser = app.page.waitForEvent('filechooser');
       await app.page.getByText(app.translate('receivers.playLocalFile')).click();
@@ -173,7 +203,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'player-link',
-    variantNames: ['dark', 'small-german'],
+    variantNames: ['dark', 'small-german', 'large-text'],
     async run(app, capture) {
       const reference = encodeURIComponent(app.receiver.getChannel('Terra Wild HD').reference);
       await app.open(`/play?ref=${reference}`);

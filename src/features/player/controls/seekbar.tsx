@@ -15,7 +15,8 @@ import { clampRatio } from '../gestures/gesture-math';
 import { useScrubGesture } from './use-scrub-gesture';
 
 const THUMB_SIZE = 14;
-const BUBBLE_WIDTH = 120;
+// Fits a time with hours at 200% text.
+const TOOLTIP_SLOT_WIDTH = 180;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface SeekbarProps {
@@ -69,11 +70,11 @@ export function Seekbar({ labelColor, onScrubbingChange }: SeekbarProps): ReactN
       {isScrubbing && (
         <View
           style={[
-            styles.bubbleSlot,
-            { left: Math.min(Math.max(thumbX, 24), trackWidth - 24) - BUBBLE_WIDTH / 2 },
+            styles.tooltipSlot,
+            { left: Math.min(Math.max(thumbX, 24), trackWidth - 24) - TOOLTIP_SLOT_WIDTH / 2 },
           ]}
         >
-          <AppText variant="headingSmall" style={styles.bubble}>
+          <AppText variant="headingSmall" style={styles.tooltip}>
             {formatPosition((ratio * durationMs) / 1000)}
           </AppText>
         </View>
@@ -99,14 +100,14 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: darkColors.actionFill,
   },
-  bubbleSlot: {
+  tooltipSlot: {
     position: 'absolute',
     bottom: '100%',
-    width: BUBBLE_WIDTH,
+    width: TOOLTIP_SLOT_WIDTH,
     alignItems: 'center',
     pointerEvents: 'none',
   },
-  bubble: {
+  tooltip: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     overflow: 'hidden',

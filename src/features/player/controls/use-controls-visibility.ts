@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { usePlaybackState } from '@/features/now-playing/use-now-playing';
-import { isActiveStatus } from '@/playback/playback-status';
+import { isActiveStatus, isLoadingStatus } from '@/playback/playback-status';
 
 import { useIsScreenReaderEnabled } from '../device/use-is-screen-reader-enabled';
 import { usePlayerSheet } from '../sheets/player-sheet-context';
@@ -20,19 +20,21 @@ export function useControlsVisibility(): ControlsVisibility {
   // A new object for each interaction restarts the timer.
   const [request, setRequest] = useState({ isShown: true });
   const [isScrubbing, setIsScrubbing] = useState(false);
-  const isActive = usePlaybackState(({ status }) => isActiveStatus(status));
-  const isOpening = usePlaybackState(({ status }) => status === 'opening');
+  const isInterrupted = usePlaybackState(
+    ({ status }) => !isActiveStatus(status) || status === 'reconnecting',
+  );
+  const isLoading = usePlaybackState(({ status }) => isLoadingStatus(status));
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const { sheet } = usePlayerSheet();
-  const isPinned = !isActive || isScrubbing || isScreenReaderEnabled || sheet !== null;
+  const isPinned = isInterrupted || isScrubbing || isScreenReaderEnabled || sheet !== null;
   if (isPinned && !request.isShown) setRequest({ isShown: true });
 
   useEffect(() => {
-    // The delay starts with the picture, so that Back stays visible while a channel is tuned.
-    if (isPinned || isOpening || !request.isShown) return;
+    // The delay starts with the picture, so that Back stays visible while the stream loads.
+    if (isPinned || isLoading || !request.isShown) return;
     const timer = setTimeout(() => setRequest({ isShown: false }), HIDE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isPinned, isOpening, request]);
+  }, [isPinned, isLoading, request]);
 
   return {
     isVisible: request.isShown,

@@ -12,6 +12,8 @@ import { radii, spacing } from '@/theme/metrics';
 import type { LevelReading } from './use-level-gesture';
 
 const TRACK_HEIGHT = 120;
+// Keeps the meter within the video's height on a 360-wide phone.
+const MAX_LABEL_SCALE = 1.3;
 
 function getIconName({ kind, percent }: LevelReading): IconName {
   if (kind === 'brightness') return 'sunny';
@@ -47,7 +49,7 @@ export function LevelMeter({
         <View style={styles.track}>
           <Animated.View style={[styles.fill, fillStyle]} />
         </View>
-        <AppText variant="captionText" weight="700">
+        <AppText variant="captionText" weight="700" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
           {translate('player.levels.percent', { percent: reading.percent })}
         </AppText>
       </View>

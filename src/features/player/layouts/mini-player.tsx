@@ -22,6 +22,9 @@ import { ItemLogo } from '../content/item-logo';
 import { usePlayerContent } from '../content/player-content';
 import { PlayPauseButton } from '../controls/play-pause-button';
 
+// Both lines stay within the height that the lists reserve.
+const MAX_TEXT_SCALE = 1.5;
+
 /** Shows on the tabs only: other screens have their own buttons at the bottom edge. */
 export function MiniPlayer(): ReactNode {
   const { store } = useNowPlayingRuntime();
@@ -48,11 +51,20 @@ export function MiniPlayer(): ReactNode {
         >
           <ItemLogo width={68} />
           <View style={styles.text}>
-            <AppText variant="headingSmall" numberOfLines={1}>
+            <AppText
+              variant="headingSmall"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            >
               {hasFailed ? translate('player.status.stopped') : title}
             </AppText>
             {(hasFailed || subtitle !== null) && (
-              <AppText variant="detailText" color="textSecondary" numberOfLines={1}>
+              <AppText
+                variant="detailText"
+                color="textSecondary"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_TEXT_SCALE}
+              >
                 {stationName}
               </AppText>
             )}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Touchable } from '@/components/touchable';
@@ -16,15 +16,24 @@ import { Timeline } from '../controls/timeline';
 import { TransportControls } from '../controls/transport-controls';
 import { usePlayerSheet } from '../sheets/player-sheet-context';
 
-export function RadioDetails({ showsNextEvent }: { showsNextEvent: boolean }): ReactNode {
+interface RadioDetailsProps {
+  showsNextEvent: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
+export function RadioDetails({ showsNextEvent, style }: RadioDetailsProps): ReactNode {
   const { title, description, live } = usePlayerContent();
   const status = usePlaybackState((state) => state.status);
   const nextEvent = live?.upcomingEvents[0];
   const detail = status === 'reconnecting' ? translate('player.status.reconnecting') : description;
 
   return (
-    <View style={styles.details}>
-      <View style={styles.text}>
+    <View style={[styles.details, style]}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.scroller}
+        contentContainerStyle={styles.text}
+      >
         <SourceLine />
         <AppText variant="headingLarge" role="heading" numberOfLines={2}>
           {title}
@@ -37,7 +46,7 @@ export function RadioDetails({ showsNextEvent }: { showsNextEvent: boolean }): R
         <View style={styles.timeline}>
           <Timeline />
         </View>
-      </View>
+      </ScrollView>
       {status !== 'failed' && <TransportControls variant="radio" />}
       {showsNextEvent && nextEvent && <NextEventRow event={nextEvent} />}
     </View>
@@ -63,7 +72,8 @@ function NextEventRow({ event }: { event: EpgEvent }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  details: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.lg },
+  details: { justifyContent: 'space-between', gap: spacing.lg },
+  scroller: { flexGrow: 0 },
   text: { gap: spacing.xs },
   timeline: { marginTop: spacing.md },
   nextEvent: {

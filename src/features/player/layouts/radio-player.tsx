@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { TintGradient } from '@/components/tint-gradient';
@@ -48,14 +48,13 @@ export function RadioPlayer({ area, style }: RadioPlayerProps): ReactNode {
         </View>
       </View>
       <View style={[styles.body, isSideBySide ? styles.row : styles.column]}>
-        <RadioArtwork style={isSideBySide ? styles.sideArtwork : { height: artworkHeight }} />
-        <ScrollView
-          alwaysBounceVertical={false}
-          style={styles.details}
-          contentContainerStyle={styles.detailsContent}
-        >
-          <RadioDetails showsNextEvent={area.height >= MIN_NEXT_EVENT_HEIGHT} />
-        </ScrollView>
+        <RadioArtwork
+          style={isSideBySide ? styles.sideArtwork : [styles.topArtwork, { height: artworkHeight }]}
+        />
+        <RadioDetails
+          showsNextEvent={area.height >= MIN_NEXT_EVENT_HEIGHT}
+          style={isSideBySide ? styles.sideDetails : styles.bottomDetails}
+        />
       </View>
     </TintGradient>
   );
@@ -81,6 +80,8 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row' },
   sideArtwork: { width: '42%' },
-  details: { flex: 1 },
-  detailsContent: { flexGrow: 1 },
+  sideDetails: { flex: 1 },
+  // Large text takes its room from the artwork first, and scrolls beyond `maxHeight`.
+  topArtwork: { flexShrink: 1 },
+  bottomDetails: { flexGrow: 1, maxHeight: '72%' },
 });

@@ -22,22 +22,35 @@ export function FailurePanel({ failure }: { failure: PlaybackFailure }): ReactNo
   const zap = live?.zap;
 
   return (
-    <ScrollView contentContainerStyle={styles.panel}>
-      <View role="alert" aria-live="polite" style={styles.message}>
-        <AppText variant="headingSmall" align="center">
-          {title}
-        </AppText>
-        {(detail ?? conflictItem) && (
-          <AppText variant="detailText" color="textSecondary" align="center">
-            {conflictItem ? <TunerHolders receiverId={conflictItem.receiverId} /> : detail}
+    <View style={styles.panel}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.scroller}
+        contentContainerStyle={styles.explanation}
+      >
+        <View role="alert" aria-live="polite" style={styles.message}>
+          <AppText variant="headingSmall" align="center">
+            {title}
           </AppText>
+          {(detail ?? conflictItem) && (
+            <AppText variant="detailText" color="textSecondary" align="center">
+              {conflictItem ? <TunerHolders receiverId={conflictItem.receiverId} /> : detail}
+            </AppText>
+          )}
+          {receiverText ? (
+            <AppText variant="captionText" color="textSecondary" align="center">
+              {receiverText}
+            </AppText>
+          ) : null}
+        </View>
+        {conflictItem && <TunableChannelsLink item={conflictItem} />}
+        {failure.kind === 'encoderBusy' && (
+          <LinkButton
+            label={translate('player.failure.playOriginal')}
+            onPress={() => store.selectQuality('original')}
+          />
         )}
-        {receiverText ? (
-          <AppText variant="captionText" color="textSecondary" align="center">
-            {receiverText}
-          </AppText>
-        ) : null}
-      </View>
+      </ScrollView>
       <View style={styles.actions}>
         <ActionButton
           isCompact
@@ -54,25 +67,20 @@ export function FailurePanel({ failure }: { failure: PlaybackFailure }): ReactNo
           />
         )}
       </View>
-      {conflictItem && <TunableChannelsLink item={conflictItem} />}
-      {failure.kind === 'encoderBusy' && (
-        <LinkButton
-          label={translate('player.failure.playOriginal')}
-          onPress={() => store.selectQuality('original')}
-        />
-      )}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.sm },
+  panel: { flex: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.sm },
+  // With large text only the explanation scrolls, so that Retry and Next stay in view.
+  scroller: { flexGrow: 0 },
+  explanation: { alignItems: 'center', paddingBottom: spacing.xs },
   message: { gap: spacing.xs, maxWidth: MAX_OVERLAY_WIDTH },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
     gap: spacing.md,
-    marginTop: spacing.md,
   },
 });

@@ -15,8 +15,11 @@ import { VideoStatus } from '../status/video-status';
 
 const FADE_DURATION_MS = 150;
 const LOGO_WIDTHS = { compact: 96, regular: 150 };
-// Keeps the failure text clear of the buttons in the top corners.
-const FAILURE_SIDE_INSET = 48;
+// Keeps the failure text clear of the corner buttons, and of the full-screen header at 200% text.
+const FAILURE_INSETS = {
+  compact: { paddingHorizontal: 48 },
+  regular: { paddingHorizontal: 48, paddingTop: 92, paddingBottom: 24 },
+};
 
 interface VideoSurfaceProps {
   variant: 'compact' | 'regular';
@@ -59,7 +62,7 @@ export function VideoSurface({
           {...levelActions}
         />
         {failure && (
-          <View style={styles.failure}>
+          <View style={[StyleSheet.absoluteFill, FAILURE_INSETS[variant]]}>
             <FailurePanel failure={failure} />
           </View>
         )}
@@ -88,5 +91,4 @@ export function VideoSurface({
 
 const styles = StyleSheet.create({
   transport: { ...StyleSheet.absoluteFill, justifyContent: 'center', pointerEvents: 'box-none' },
-  failure: { ...StyleSheet.absoluteFill, paddingHorizontal: FAILURE_SIDE_INSET },
 });
