@@ -37,6 +37,8 @@ export interface FakeTimer {
   description: string;
   beginSec: number;
   endSec: number;
+  /** The weekdays on which it repeats, as a bit mask. Only reported; it never runs again. */
+  weekdayMask?: number;
   /** The recording that a running timer writes. */
   filePath?: string;
 }

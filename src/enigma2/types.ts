@@ -164,6 +164,7 @@ export interface Timer {
   state: 'waiting' | 'running' | 'ended' | 'disabled';
   /** False for a timer that only zaps. */
   isRecording: boolean;
+  isRepeating: boolean;
   /** The recording's path without its extension, once the timer has started. */
   fileStem: string | null;
 }

@@ -30,6 +30,7 @@ const TIMER_LIST = {
     e2state: 'state',
     e2disabled: 'disabled',
     e2justplay: 'justplay',
+    e2repeated: 'repeated',
     e2filename: 'filename',
   },
   rowSchema: z.object({
@@ -42,6 +43,8 @@ const TIMER_LIST = {
     state: numberField,
     disabled: booleanField,
     justplay: booleanField,
+    // A bit mask of weekdays.
+    repeated: numberField,
     filename: textField,
   }),
 };
@@ -57,6 +60,7 @@ export function decodeTimers(document: ReceiverDocument): Timer[] {
     endMs: row.end * 1000,
     state: row.disabled ? 'disabled' : (TIMER_STATES[row.state] ?? 'ended'),
     isRecording: !row.justplay,
+    isRepeating: row.repeated > 0,
     fileStem: toTextOrNull(row.filename),
   }));
 }

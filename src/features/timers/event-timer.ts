@@ -28,7 +28,7 @@ export function findEventTimer(timers: ActiveTimer[], event: EpgEvent): ActiveTi
 
 /** Whether deleting `timer` can cancel the recording of more than `event`. */
 export function isSharedTimer(timer: Timer, event: EpgEvent): boolean {
-  return timer.eventId !== event.eventId;
+  return timer.isRepeating || timer.eventId !== event.eventId;
 }
 
 /** Enigma2 records a URL with its DVB service only; media player types such as 4097 just play. */

@@ -61,26 +61,26 @@ describe.each(RECEIVER_MODES)('recording from the guide in %s mode', (mode) => {
     await waitFor(() => expect(receiver.getTimers()).toEqual([]));
   });
 
-  it.each([['manual', { eventId: 0 }]])(
-    'deletes a %s timer only after a confirmation',
-    async (_kind, overrides) => {
-      const event = createEvent('Film', 1200, 3600);
-      const channel = createChannel({ name: 'Aurora', sid: 1, events: [event] });
-      const { app, receiver } = await createAppWithReceiver({
-        receiver: { mode, lineup: createLineup(channel) },
-      });
-      receiver.getTimers().push({ ...createTimer(channel, event), name: 'Evenings', ...overrides });
-      await app.launch('/guide');
-      await openCell(/^Film, .*Will be recorded$/);
+  it.each([
+    ['manual', { eventId: 0 }],
+    ['repeating', { weekdayMask: 127 }],
+  ])('deletes a %s timer only after a confirmation', async (_kind, overrides) => {
+    const event = createEvent('Film', 1200, 3600);
+    const channel = createChannel({ name: 'Aurora', sid: 1, events: [event] });
+    const { app, receiver } = await createAppWithReceiver({
+      receiver: { mode, lineup: createLineup(channel) },
+    });
+    receiver.getTimers().push({ ...createTimer(channel, event), name: 'Evenings', ...overrides });
+    await app.launch('/guide');
+    await openCell(/^Film, .*Will be recorded$/);
 
-      await pressButton('Cancel recording');
-      await screen.findByText('Delete the timer “Evenings”?');
-      expect(receiver.getRequests('timerdelete')).toEqual([]);
-      await pressButton('Delete timer');
+    await pressButton('Cancel recording');
+    await screen.findByText('Delete the timer “Evenings”?');
+    expect(receiver.getRequests('timerdelete')).toEqual([]);
+    await pressButton('Delete timer');
 
-      await waitFor(() => expect(receiver.getTimers()).toEqual([]));
-    },
-  );
+    await waitFor(() => expect(receiver.getTimers()).toEqual([]));
+  });
 
   it('shows the receiver’s conflict message as it is', async () => {
     await launchWhileRecording({ tunerCount: 1 });

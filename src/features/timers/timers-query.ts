@@ -19,6 +19,7 @@ const activeTimerSchema: z.ZodType<ActiveTimer> = z.object({
   endMs: z.number(),
   state: z.enum(['waiting', 'running']),
   isRecording: z.boolean(),
+  isRepeating: z.boolean(),
   fileStem: z.string().nullable(),
 });
 
