@@ -174,7 +174,7 @@ export const scenes: Scene[] = [
       await revealControls(app);
       await pressButton(app, 'player.controls.pause');
       await capture('paused');
-      app.receiver.injectFault('stream', { kind: 'stall', afterBytes: 300_000 }, { count: 1 });
+      app.receiver.injectFault('stream', { kind: 'stall', afterBytes: 600_000 }, { count: 1 });
       await pressButton(app, 'player.controls.play');
       await app.page.getByLabel(app.translate('player.status.buffering')).waitFor();
       await capture('buffering');
