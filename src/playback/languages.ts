@@ -29,7 +29,7 @@ const LANGUAGE_ALIASES = {
 
 export type LanguageCode = keyof typeof LANGUAGE_ALIASES;
 
-export const LANGUAGE_CODES = Object.keys(LANGUAGE_ALIASES) as LanguageCode[];
+const LANGUAGE_CODES = Object.keys(LANGUAGE_ALIASES) as LanguageCode[];
 
 /** Accepts an ISO 639 code, a BCP 47 tag or an English name, such as `Greek, Modern`. */
 export function parseLanguage(text: string): LanguageCode | null {

@@ -17,7 +17,7 @@ function isNetworkFailure(failure: PlaybackFailure): boolean {
   return isReceiverError(failure.error, 'timeout', 'slowResponse', 'unreachable', 'truncated');
 }
 
-export function reconnectStream(state: SessionState): SessionState {
+function reconnectStream(state: SessionState): SessionState {
   const delayMs = RECONNECT_DELAYS_MS[state.reconnectCount];
   if (delayMs === undefined) return failStream(state, { kind: 'connectionLost' });
 
