@@ -12,7 +12,7 @@ const HTML_ESCAPES: Record<string, string> = {
 
 /** Removes control characters, among them the DVB short-name markers, and keeps line breaks. */
 export function cleanText(text: string): string {
-  return text.replace(CONTROL_PATTERN, replaceControlCharacter).trim();
+  return text.replaceAll(DVB_LINE_BREAK, '\n').replace(CONTROL_PATTERN, '').trim();
 }
 
 /** `cleanText` for names and titles, which take one line. */
@@ -24,8 +24,4 @@ export function cleanLine(text: string): string {
 export function unescapeHtml(text: string): string {
   if (!text.includes('&')) return text;
   return text.replace(HTML_ESCAPE_PATTERN, (escape) => HTML_ESCAPES[escape] ?? escape);
-}
-
-function replaceControlCharacter(character: string): string {
-  return character === DVB_LINE_BREAK ? '\n' : '';
 }
