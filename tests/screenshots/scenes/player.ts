@@ -19,10 +19,10 @@ function closeSheet(app: PreviewApp): Promise<void> {
 }
 
 async function scrubToEnd(app: PreviewApp): Promise<void> {
-  const box = await app.getControl('slider', 'player.controls.seekbar').boundingBox();
-  if (!box) throw new Error('The seekbar has no bounding box');
-  const y = box.y + box.height / 2;
-  await app.swipe({ x: box.x + box.width / 2, y }, { x: box.x + box.width - 2, y });
+  const bounds = await app.getControl('slider', 'player.controls.seekbar').boundingBox();
+  if (!bounds) throw new Error('The seekbar has no bounding box');
+  const y = bounds.y + bounds.height / 2;
+  await app.swipe({ x: bounds.x + bounds.width / 2, y }, { x: bounds.x + bounds.width - 2, y });
 }
 
 export const scenes: Scene[] = [
