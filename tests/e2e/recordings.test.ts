@@ -17,8 +17,12 @@ testFlow(
     await app.getControl('button', 'recordings.play').click();
 
     await waitForMotion(app);
-    const { parameters } = app.receiver.getRequests('file').at(-1);
-    assert.equal(parameters.file, app.receiver.getRecording('The Glass Orchard').path);
+    // A Dreambox serves its picons through the same endpoint.
+    const paths = app.receiver.getRequests('file').map(({ parameters }) => parameters.file);
+    assert.equal(
+      paths.findLast((path) => path.endsWith('.ts')),
+      app.receiver.getRecording('The Glass Orchard').path,
+    );
   },
 );
 

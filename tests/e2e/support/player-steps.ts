@@ -25,7 +25,9 @@ export async function playFromList(app: PreviewApp, name: string): Promise<void>
 
 /** Waits until the controls have hidden and shows them again, so that they stay for 4 s. */
 export async function revealControls(app: PreviewApp): Promise<void> {
-  await app
-    .getControl('button', 'player.controls.showControls')
-    .click({ position: { x: 80, y: 100 } });
+  const surface = app.getControl('button', 'player.controls.showControls');
+  await surface.waitFor();
+  // The hidden controls stay in the page until they have faded out.
+  await app.getControl('button', 'player.controls.more').waitFor({ state: 'hidden' });
+  await surface.click({ position: { x: 80, y: 100 } });
 }
