@@ -70,6 +70,19 @@ testFlow(
   },
 );
 
+testFlow('records the playing programme from its details', {}, async (app) => {
+  await addReceiver(app);
+  await playFromList(app, 'Aurora One HD');
+  await revealControls(app);
+
+  await app.getControl('button', 'player.controls.more').click();
+  await app.getControl('button', 'player.more.programmeDetails').click();
+  await app.getControl('button', 'timers.record').click();
+
+  await app.getControl('button', 'timers.cancel.running').waitFor();
+  assert.equal(app.receiver.getTimers().length, 1);
+});
+
 testFlow('seeks in a recording by tapping the seekbar, and resumes there', {}, async (app) => {
   await addReceiver(app);
   await app.getControl('tab', 'components.tabs.movies').click();
