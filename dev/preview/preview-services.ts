@@ -14,6 +14,7 @@ import { createFakeNotifications } from '../fakes/fake-notifications';
 import { previewDownloadStorage, previewFileTransfer } from './preview-downloads';
 import { createPreviewEngines } from './preview-engines';
 import { previewFilePicker } from './preview-file-picker';
+import { reportPreviewFontScale } from './preview-font-scale';
 import { PREVIEW_RECEIVER_ADDRESS } from './preview-receiver-address';
 
 const secretStorage: SecretStorage = {
@@ -39,6 +40,7 @@ export function createPreviewServices(): Services {
   Object.assign(globalThis, { previewFakes: fakes });
   // react-native-web always answers true, which would keep the Player's controls visible.
   AccessibilityInfo.isScreenReaderEnabled = async () => false;
+  reportPreviewFontScale();
   window.addEventListener('online', () => fakes.network.setNetworkType('wifi'));
   window.addEventListener('offline', () => fakes.network.setNetworkType('none'));
 

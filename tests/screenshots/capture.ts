@@ -6,7 +6,8 @@ import type { Browser } from 'playwright-core';
 import { launchBrowser } from '../e2e/support/browser';
 import { createPreviewApp, type PreviewApp } from '../e2e/support/preview-app';
 import { startPreviewServer } from '../e2e/support/preview-server';
-import { enlargeText } from './enlarge-text';
+import { listControlProblems } from './control-problems';
+import { enlargeText, setReportedFontScale } from './enlarge-text';
 import {
   DEFAULT_VARIANT_NAMES,
   VARIANTS,
@@ -54,9 +55,14 @@ async function captureScene(
     }
     await app.page.screenshot({ path: outputPath });
     console.log(path.relative(process.cwd(), outputPath));
+    for (const problem of await listControlProblems(app.page)) {
+      console.error(`  ${problem}`);
+      process.exitCode = 1;
+    }
   }
 
   try {
+    if (fontScale) await setReportedFontScale(app.page, fontScale);
     await app.open();
     if (appearance === 'light') await selectLightAppearance(app);
     await scene.run(app, capture);

@@ -1,15 +1,13 @@
 import type { Page } from 'playwright-core';
 
-interface Fiber {
-  return: Fiber | null;
-  memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
+import type { Fiber } from './fiber';
+
+/** Makes `useWindowDimensions()` report `fontScale` from the next page load on. */
+export async function setReportedFontScale(page: Page, fontScale: number): Promise<void> {
+  await page.addInitScript(`window.previewFontScale = ${fontScale}`);
 }
 
-/**
- * Scales the text on the page as a phone does at `fontScale`. react-native-web drops
- * `allowFontScaling` and `maxFontSizeMultiplier`, so they are read from each element's React
- * fiber. `useWindowDimensions().fontScale` stays 1.
- */
+/** Scales the text on the page as a phone does at `fontScale`. */
 export function enlargeText(page: Page, fontScale: number): Promise<void> {
   const texts = page.locator(
     ':is([dir=auto], [dir=auto] span, input, textarea):not([data-enlarged])',
