@@ -126,8 +126,12 @@ describe('EPG', () => {
   });
 
   it.each([
-    ['openwebif', '/api/epgservice', '"begin_timestamp":0,"duration_sec":0,"title":"N/A"'],
-    ['openwebif-old', '/api/epgservice', '"begin_timestamp":null'],
+    [
+      'openwebif',
+      '/api/epgservice',
+      '"begin_timestamp": 0,\n   "duration_sec": 0,\n   "title": "N/A"',
+    ],
+    ['openwebif-old', '/api/epgservice', '"begin_timestamp": null'],
     ['openwebif-old', '/web/epgservice', '<e2eventstart>None</e2eventstart>'],
   ])('gives a service without EPG a row in %s at %s', async (mode, path, expected) => {
     const receiver = await startReceiver({ mode });

@@ -63,8 +63,13 @@ export function parseUrl(
   };
 }
 
+/** As Python's `json.dumps(value, indent=1)` writes it, with non-ASCII characters escaped. */
 function createJsonReply(value: unknown): Reply {
-  return createReply(200, JSON.stringify(value), 'application/json; charset=utf-8');
+  const json = JSON.stringify(value, null, 1).replace(
+    /[\x7f-\uffff]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+  return createReply(200, json, 'application/json; charset=utf-8');
 }
 
 export function createXmlReply({ options }: ReceiverState, xml: string): Reply {
