@@ -9,6 +9,7 @@ import { ServicesContext } from '@/services/services-context';
 
 import { createFakeServices, type FakeServices } from '../../dev/fakes/fake-services';
 import { createFakeReceiver, type FakeReceiver } from '../../dev/receiver/fake-receiver';
+import { allocateReceiverPorts } from './reserved-ports';
 
 // The router's test helpers replace Reanimated with an incomplete mock. The real one runs in Jest.
 jest.dontMock('react-native-reanimated');
@@ -41,7 +42,7 @@ afterAll(() => Promise.all(finishedApps.map((app) => app.services.dispose())));
 export async function startReceiver(
   options?: Parameters<typeof createFakeReceiver>[0],
 ): Promise<FakeReceiver> {
-  const receiver = await createFakeReceiver(options);
+  const receiver = await createFakeReceiver({ ...(await allocateReceiverPorts()), ...options });
   runningReceivers.push(receiver);
   return receiver;
 }
