@@ -1,3 +1,6 @@
+// Hermes has no TextDecoder, and this one is two to three times as fast there as Expo's.
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+
 import { ReceiverError } from '../receiver-error';
 
 /** A bouquet of 10,000 channels is about 2 MB, and its now and next events 10 to 30 MB. */
@@ -5,7 +8,7 @@ const MAX_RESPONSE_BYTES = 64 * 1024 * 1024;
 
 /**
  * `response.text()` cannot enforce the limit, and on Android it never settles when the body is cut
- * off. Expo's TextDecoder is JavaScript, so each chunk is decoded while the next one is in transit.
+ * off. Each chunk is decoded while the next one is in transit.
  */
 export async function readText(response: Response): Promise<string> {
   assertWithinLimit(Number(response.headers.get('Content-Length')));
