@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { advanceClock, installSkippableClock } from '../../tests/support/clock';
+import { advanceClock } from '../../tests/support/clock';
 import { renderComponent } from '../../tests/support/render-component';
 import { ActionButton } from './action-button';
 import { ChannelPicon } from './channel-picon';
@@ -9,8 +9,6 @@ import { ProgressBar } from './progress-bar';
 import { SwitchRow } from './switch-row';
 import { TabStrip } from './tab-strip';
 import { ToastProvider, useToast } from './toast';
-
-afterEach(() => jest.useRealTimers());
 
 describe('ActionButton', () => {
   it.each([
@@ -136,7 +134,6 @@ describe('toast', () => {
     [0, 1],
     [4000, 0],
   ])('after %d ms has %d messages on screen', async (elapsedMs, expectedCount) => {
-    installSkippableClock();
     renderComponent(
       <ToastProvider>
         <RecordButton />

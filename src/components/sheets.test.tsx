@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { advanceClock, installSkippableClock } from '../../tests/support/clock';
+import { advanceClock } from '../../tests/support/clock';
 import { renderComponent } from '../../tests/support/render-component';
 import { ConfirmSheet } from './confirm-sheet';
 import { OptionSheet } from './option-sheet';
@@ -43,8 +43,6 @@ function dragSheet(translationY) {
   );
 }
 
-afterEach(() => jest.useRealTimers());
-
 describe('OptionSheet', () => {
   it('marks the selected choice', () => {
     const options = [
@@ -78,7 +76,7 @@ describe('OptionSheet', () => {
 
     pressButton('Dismiss');
 
-    await waitFor(() => expect(screen.queryByText('Menu')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Menu')).not.toBeOnTheScreen());
   });
 
   it('closes when dragged down', async () => {
@@ -86,11 +84,10 @@ describe('OptionSheet', () => {
 
     dragSheet(120);
 
-    await waitFor(() => expect(screen.queryByText('Menu')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Menu')).not.toBeOnTheScreen());
   });
 
   it('stays open after a short drag', async () => {
-    installSkippableClock();
     renderComponent(<RowMenu />);
 
     dragSheet(30);

@@ -2,7 +2,7 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { RECEIVER_MODES } from '../support/channel-list';
-import { advanceClock, installSkippableClock } from '../support/clock';
+import { advanceClock } from '../support/clock';
 import {
   launchAndPlay,
   launchPlayerApp,
@@ -29,7 +29,6 @@ it.each(RECEIVER_MODES)('plays an HD channel under its name and picon in %s mode
 });
 
 it('hides the overlay after 3 s', async () => {
-  installSkippableClock();
   await launchAndPlay('Aurora One HD');
   expect(screen.getByLabelText('Now playing: Aurora One HD')).toBeOnTheScreen();
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { findCard, RECEIVER_MODES, selectTab } from '../support/channel-list';
 import {
@@ -7,6 +7,7 @@ import {
   waitUntilDownloaded,
 } from '../support/downloads';
 import { launchPlayerApp, pressButton } from '../support/player';
+import { pressByRole } from '../support/press';
 
 const PAYWALL_HEADING = 'Take your recordings with you';
 
@@ -19,7 +20,7 @@ it.each(RECEIVER_MODES)(
     await screen.findByRole('heading', { name: PAYWALL_HEADING });
     expect(app.services.fileTransfer.requests).toEqual([]);
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Buy', disabled: false }));
+    await pressByRole('button', 'Buy');
     await findCard(/^Night of the Lynx, .*Downloading/);
     await selectTab('Downloads');
 

@@ -1,5 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+
+import { pressByRole } from './press';
 
 type Element = ReturnType<typeof screen.getByRole>;
 
@@ -18,7 +20,7 @@ export function listChannelCards(): string[] {
 }
 
 export async function selectTab(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('tab', { name }));
+  await pressByRole('tab', name);
 }
 
 /** Resolves when the refresh has finished. */

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createBouquet, type Lineup, type LineupEntry } from '../../dev/receiver/lineup/entries';
 import type { FakeReceiver } from '../../dev/receiver/fake-receiver';
+import { pressElement } from './press';
 
 type Element = ReturnType<typeof screen.getByRole>;
 
@@ -11,7 +12,7 @@ export function findCell(labelPattern: RegExp): Promise<Element> {
 }
 
 export async function openCell(labelPattern: RegExp): Promise<void> {
-  fireEvent.press(await findCell(labelPattern));
+  await pressElement(() => findCell(labelPattern));
 }
 
 export function scrollGuide(contentOffset: { x: number } | { y: number }): void {

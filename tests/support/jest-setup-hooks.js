@@ -3,15 +3,15 @@ const { configure } = require('@testing-library/react-native');
 const { setLocale } = require('@/locales/locale');
 
 const { installAppState } = require('./app-state');
+const { resetClock } = require('./clock');
 
-// Requests go over real sockets, and the app's longest deadline is 10 s.
-configure({ asyncUtilTimeout: 20_000 });
+// Real time, which includes transforming lazily loaded modules when Jest's cache is empty.
+configure({ asyncUtilTimeout: 60_000 });
 
 beforeEach(() => {
   // Responses arrive from real sockets, outside `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   installAppState();
+  resetClock();
   setLocale({ language: 'en', languageTag: 'en-GB' });
 });
-
-afterEach(() => jest.useRealTimers());

@@ -7,5 +7,5 @@ jest.dontMock('@shopify/flash-list');
 // The preset's mock of the native module returns no UUID.
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
-// Otherwise `waitFor` fast-forwards a skippable clock while it waits for a real socket.
+// Otherwise `waitFor` fast-forwards the test clock while it waits for a real socket.
 process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';

@@ -9,6 +9,7 @@ import type { PreferenceName, Preferences } from '@/features/preferences/prefere
 import type { FakeEngine } from '../../dev/fakes/fake-engine';
 import type { FakeReceiver } from '../../dev/receiver/fake-receiver';
 import { findCard } from './channel-list';
+import { pressByRole, pressElement } from './press';
 import { createAppWithReceiver } from './receivers';
 import type { TestApp } from './test-app';
 
@@ -55,19 +56,19 @@ export async function launchPlayerApp({
   return { ...setup, engine: setup.app.services.engines.libVlc.engine };
 }
 
-/** Shows the Player's controls first, which can have hidden during a slow test. */
+/** Shows the Player's controls first if they have hidden. */
 export async function pressButton(name: string | RegExp): Promise<void> {
   const showControlsButton = screen.queryByLabelText('Show controls');
   if (showControlsButton) fireEvent.press(showControlsButton);
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await pressByRole('button', name);
 }
 
 export async function selectOption(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('radio', { name }));
+  await pressByRole('radio', name);
 }
 
 export async function pressCard(name: string): Promise<void> {
-  fireEvent.press(await findCard(new RegExp(`^${name}, (channel|.* · )`)));
+  await pressElement(() => findCard(new RegExp(`^${name}, (channel|.* · )`)));
 }
 
 export async function waitForPlayback(): Promise<void> {

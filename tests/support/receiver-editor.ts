@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { FakeReceiver } from '../../dev/receiver/fake-receiver';
+import { pressByRole } from './press';
 import { createTestApp, type TestApp } from './test-app';
 
 /** Enters each text into the field with that label, and leaves the field. */
@@ -16,7 +17,7 @@ export function fillAddress({ host, webPort, streamPort }: FakeReceiver): void {
 }
 
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  await pressByRole(role, name);
 }
 
 export async function saveAndWaitForClose(): Promise<void> {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   createAlternatives,
@@ -16,8 +16,9 @@ import {
   RECEIVER_MODES,
   selectTab,
 } from '../../../tests/support/channel-list';
-import { advanceClock, installSkippableClock } from '../../../tests/support/clock';
+import { advanceClock } from '../../../tests/support/clock';
 import { launchAndPlay } from '../../../tests/support/player';
+import { pressByRole, pressElement } from '../../../tests/support/press';
 import { createAppWithReceiver, launchWithReceiver } from '../../../tests/support/receivers';
 
 const alpha = createChannel({ name: 'Alpha', sid: 1 });
@@ -86,7 +87,7 @@ describe.each(RECEIVER_MODES)('the channel list of a receiver in %s mode', (mode
     const lineup = createLineup(alpha, createBouquet('100% Sport & "More"', [beta]));
     await launchWithReceiver({ receiver: { mode, lineup } });
 
-    fireEvent.press(await findCard(/^100% Sport & "More", Bouquet$/));
+    await pressElement(() => findCard(/^100% Sport & "More", Bouquet$/));
 
     expect(await findCard(/^Beta, channel 1/)).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: '100% Sport & "More"' })).toBeOnTheScreen();
@@ -96,7 +97,7 @@ describe.each(RECEIVER_MODES)('the channel list of a receiver in %s mode', (mode
     const lineup = createLineup(createIptvChannel('Clips', 'yt://abc', 8193));
     await launchWithReceiver({ receiver: { mode, lineup } });
 
-    fireEvent.press(await findCard(/^Clips, channel 1, TV only$/));
+    await pressElement(() => findCard(/^Clips, channel 1, TV only$/));
 
     expect(await screen.findByText(/needs a plugin that runs on the receiver/)).toBeOnTheScreen();
   });
@@ -120,7 +121,6 @@ describe.each(RECEIVER_MODES)('the channel list of a receiver in %s mode', (mode
   });
 
   it('moves to the next event when the current one ends, without the receiver', async () => {
-    installSkippableClock();
     const lineup = createLineup(createScheduledChannel(Date.now() / 1000, 90));
     const { receiver } = await launchWithReceiver({ receiver: { mode, lineup } });
     await findCard(/^Alpha, channel 1, News/);
@@ -132,7 +132,6 @@ describe.each(RECEIVER_MODES)('the channel list of a receiver in %s mode', (mode
   });
 
   it('loads the following event after the current one has ended', async () => {
-    installSkippableClock();
     const lineup = createLineup(createScheduledChannel(Date.now() / 1000, 90));
     await launchWithReceiver({ receiver: { mode, lineup } });
     await findCard(/^Alpha, channel 1, News/);
@@ -200,7 +199,7 @@ describe.each(RECEIVER_MODES)('the channel list of a receiver in %s mode', (mode
     receiver.injectFault('getservices', { kind: 'status', status: 500 }, { count: 1 });
     await app.launch();
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+    await pressByRole('button', 'Retry');
 
     expect(await findCard(/^Aurora One HD/)).toBeOnTheScreen();
   });
@@ -220,9 +219,9 @@ describe.each(RECEIVER_MODES)('the channel list of a receiver in %s mode', (mode
 describe('the bouquet picker', () => {
   it('selects a bouquet from the sheet', async () => {
     await launchWithReceiver();
-    fireEvent.press(await screen.findByRole('button', { name: 'All bouquets' }));
+    await pressByRole('button', 'All bouquets');
 
-    fireEvent.press(await screen.findByRole('radio', { name: 'Kids' }));
+    await pressByRole('radio', 'Kids');
 
     await waitFor(() => expect(screen.getByRole('tab', { name: 'Kids' })).toBeSelected());
   });

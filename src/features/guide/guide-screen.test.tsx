@@ -13,6 +13,7 @@ import {
   scrollGuide,
 } from '../../../tests/support/guide';
 import { pressButton } from '../../../tests/support/player';
+import { pressByRole } from '../../../tests/support/press';
 import { createAppWithReceiver, launchWithReceiver } from '../../../tests/support/receivers';
 import { createTestApp } from '../../../tests/support/test-app';
 
@@ -97,7 +98,7 @@ describe.each(RECEIVER_MODES)('the guide of a receiver in %s mode', (mode) => {
     await launchGuide({ mode });
 
     await pressButton('Favourites, change bouquet');
-    fireEvent.press(await screen.findByRole('radio', { name: 'Music stations' }));
+    await pressByRole('radio', 'Music stations');
 
     expect(await findCell(/^Evening Standards, Blue Hour Lounge, .*on now$/)).toBeOnTheScreen();
   });

@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { setAppState } from '../../../tests/support/app-state';
 import { RECEIVER_MODES } from '../../../tests/support/channel-list';
-import { advanceClock, installSkippableClock } from '../../../tests/support/clock';
+import { advanceClock } from '../../../tests/support/clock';
 import {
   launchAndPlay,
   pressButton,
@@ -55,7 +55,6 @@ describe('leaving', () => {
 
 describe('controls', () => {
   it('hides them after 4 s and shows them on a tap', async () => {
-    installSkippableClock();
     await launchAndPlay(CHANNEL);
 
     await advanceClock(4000);
@@ -67,7 +66,6 @@ describe('controls', () => {
 
   it('keeps them under a screen reader', async () => {
     jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
-    installSkippableClock();
     await launchAndPlay(CHANNEL);
 
     await advanceClock(5000);
@@ -76,7 +74,6 @@ describe('controls', () => {
   });
 
   it('frees the tuner while paused, keeps the controls, and rejoins on Play', async () => {
-    installSkippableClock();
     const { receiver } = await launchAndPlay(CHANNEL);
 
     await pressButton('Pause');
@@ -166,7 +163,6 @@ describe.each(RECEIVER_MODES)('everyday controls in %s mode', (mode) => {
   });
 
   it('stops on the sleep timer while timers are suspended with the screen off', async () => {
-    installSkippableClock();
     const { receiver, engine } = await launchAndPlay(CHANNEL, options);
     await pressButton('More options');
     await pressButton('Sleep timer');

@@ -9,7 +9,7 @@ import {
 import { TEST_LOGIN } from '../../../dev/test-logins';
 import { setAppState } from '../../../tests/support/app-state';
 import { RECEIVER_MODES } from '../../../tests/support/channel-list';
-import { advanceClock, installSkippableClock } from '../../../tests/support/clock';
+import { advanceClock } from '../../../tests/support/clock';
 import {
   launchAndPlay,
   launchPlayerApp,
@@ -60,7 +60,6 @@ describe('kinds of entries', () => {
 
 describe('failures', () => {
   it('shows the specified error when nothing decodes for 10 s, and Next moves on', async () => {
-    installSkippableClock();
     const { receiver } = await launchPlayerApp({
       receiver: { signals: { [CHANNEL]: 'undecodable' } },
     });
@@ -88,7 +87,6 @@ describe('failures', () => {
   });
 
   it('retries a refused stream only on Retry', async () => {
-    installSkippableClock();
     const { receiver, engine } = await launchPlayerApp();
     const removeFault = receiver.injectFault('stream', { kind: 'status', status: 503 });
     await pressCard(CHANNEL);
@@ -103,7 +101,6 @@ describe('failures', () => {
   });
 
   it('shows Back again while it reconnects', async () => {
-    installSkippableClock();
     const { receiver } = await launchAndPlay(CHANNEL);
     await advanceClock(4000);
     expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
@@ -123,7 +120,7 @@ describe('failures', () => {
     await screen.findByText('Reconnecting…');
     releaseStream();
 
-    await waitFor(() => expect(screen.queryByText('Reconnecting…')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Reconnecting…')).not.toBeOnTheScreen());
     await waitForStreams(receiver, [CHANNEL]);
   });
 });
@@ -283,7 +280,9 @@ describe('instant zapping', () => {
       await waitForPlayback();
 
       // The overlay outlasts the decision to preload.
-      await waitFor(() => expect(screen.queryByLabelText('Now playing: Terra Wild HD')).toBeNull());
+      await waitFor(() =>
+        expect(screen.queryByLabelText('Now playing: Terra Wild HD')).not.toBeOnTheScreen(),
+      );
 
       expect(app.services.engines.standbyLibVlc.engine.requests).toEqual([]);
     },

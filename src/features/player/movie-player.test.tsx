@@ -2,7 +2,6 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { TEST_LOGIN } from '../../../dev/test-logins';
 import { setAppState } from '../../../tests/support/app-state';
-import { installSkippableClock } from '../../../tests/support/clock';
 import {
   getTimelineText,
   launchAndPlay,
@@ -59,7 +58,6 @@ describe('resuming', () => {
   });
 
   it('saves the position after 10 s in the background, where timers are suspended', async () => {
-    installSkippableClock();
     const { app, engine } = await launchAndPlay(TITLE, { url });
     await setAppState('background');
 

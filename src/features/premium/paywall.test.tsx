@@ -1,11 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { ActionButton } from '@/components/action-button';
 import { BillingError } from '@/services/billing';
 
 import { setAppState } from '../../../tests/support/app-state';
-import { advanceClock, installSkippableClock } from '../../../tests/support/clock';
+import { advanceClock } from '../../../tests/support/clock';
+import { flushPromises } from '../../../tests/support/platform';
+import { pressByRole } from '../../../tests/support/press';
 import { createTestApp } from '../../../tests/support/test-app';
 import { useRequirePremium } from './use-require-premium';
 
@@ -32,8 +34,8 @@ jest.mock('@/app/licences', () => ({
 let app;
 
 async function pressButton(name) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
+  await pressByRole('button', name);
+  await act(flushPromises);
 }
 
 async function requestDownload() {
@@ -42,15 +44,13 @@ async function requestDownload() {
 }
 
 async function waitForPaywallToClose() {
-  await waitFor(() => expect(screen.queryByText(HEADLINE)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(HEADLINE)).not.toBeOnTheScreen());
 }
 
 beforeEach(async () => {
   action.mockClear();
   app = await createTestApp();
 });
-
-afterEach(() => jest.useRealTimers());
 
 describe('a gated action', () => {
   it('runs without the Paywall when premium is active', async () => {
@@ -143,7 +143,6 @@ describe('a gated action', () => {
 describe('the Paywall', () => {
   it('disables Buy while the price loads', async () => {
     app.services.billing.getProduct = () => new Promise(() => undefined);
-    installSkippableClock();
 
     await app.launch('/paywall');
 
@@ -153,7 +152,6 @@ describe('the Paywall', () => {
 
   it('stops waiting for the price after 10 s', async () => {
     app.services.billing.getProduct = () => new Promise(() => undefined);
-    installSkippableClock();
     await app.launch('/paywall');
     await screen.findByText(HEADLINE);
 

@@ -1,7 +1,7 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 
 import { TEST_LOGIN } from '../../../dev/test-logins';
-import { advanceClock, installSkippableClock } from '../../../tests/support/clock';
+import { advanceClock } from '../../../tests/support/clock';
 import { startOtherDevice } from '../../../tests/support/other-device';
 import { createManager } from '../../../tests/support/receiver-manager';
 import { getPlainAddress } from '../../../tests/support/receivers';
@@ -124,7 +124,6 @@ describe('an operation that began before a network change', () => {
 
 describe('in the background', () => {
   it('verifies the address again after a suspension, which hides a network change', async () => {
-    installSkippableClock();
     const { manager, receiver, receiverId } = await createManager({
       receiver: { webLogin: TEST_LOGIN },
     });

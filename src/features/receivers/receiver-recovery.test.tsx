@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { TEST_LOGIN } from '../../../dev/test-logins';
 import { setAppState } from '../../../tests/support/app-state';
-import { advanceClock, installSkippableClock } from '../../../tests/support/clock';
+import { advanceClock } from '../../../tests/support/clock';
 import { startOtherDevice } from '../../../tests/support/other-device';
 import { pressControl } from '../../../tests/support/receiver-editor';
 import {
@@ -39,7 +39,6 @@ describe.each(['openwebif', 'dreambox'])('a receiver in %s mode', (mode) => {
   });
 
   it('comes online without a restart when it boots two minutes after the app', async () => {
-    installSkippableClock();
     const { app, receiver } = await createAppWithCache({ receiver: receiverOptions });
     await receiver.stop();
     await app.launch();
@@ -126,7 +125,6 @@ describe('a fault in a list request', () => {
   });
 
   it('marks the receiver offline after the 10 s timeout, over the cached list', async () => {
-    installSkippableClock();
     const { app, receiver } = await createAppWithCache();
     receiver.injectFault('*', { kind: 'timeout' });
     await app.launch();

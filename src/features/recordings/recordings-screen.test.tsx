@@ -5,7 +5,7 @@ import { savePosition } from '@/features/now-playing/saved-positions';
 import { createRecording } from '../../../dev/receiver/recordings/recording';
 import { pressAndroidBack } from '../../../tests/support/android-back';
 import { findCard, pullToRefresh, RECEIVER_MODES } from '../../../tests/support/channel-list';
-import { advanceClock, installSkippableClock } from '../../../tests/support/clock';
+import { advanceClock } from '../../../tests/support/clock';
 import { describeOnPlatform } from '../../../tests/support/platform';
 import {
   launchAndPlay,
@@ -14,6 +14,7 @@ import {
   selectOption,
   waitForPlayback,
 } from '../../../tests/support/player';
+import { pressByRole } from '../../../tests/support/press';
 import { createAppWithReceiver, launchWithReceiver } from '../../../tests/support/receivers';
 
 const url = '/movies';
@@ -99,7 +100,7 @@ it('returns to an ancestor through the breadcrumb', async () => {
   await pressButton('Open Series');
   await pressButton('Open Comedy');
 
-  fireEvent.press(await screen.findByRole('link', { name: 'Hard disk' }));
+  await pressByRole('link', 'Hard disk');
 
   expect(await findCard(/^Dunes,/)).toBeOnTheScreen();
 });
@@ -174,7 +175,6 @@ it('shows a new recording after a refresh', async () => {
 });
 
 it("does not poll the list, which would keep the receiver's disk spinning", async () => {
-  installSkippableClock();
   const { receiver } = await launchWithRecordings([createFilm('Dunes')]);
   await findCard(/^Dunes,/);
 

@@ -9,6 +9,7 @@ import {
   selectTab,
 } from '../../../tests/support/channel-list';
 import { pressButton } from '../../../tests/support/player';
+import { pressByRole, pressElement } from '../../../tests/support/press';
 import { createAppWithReceiver, launchWithReceiver } from '../../../tests/support/receivers';
 
 const url = '/search';
@@ -99,7 +100,7 @@ describe.each(RECEIVER_MODES)('search on a receiver in %s mode', (mode) => {
     await launchWithReceiver({ receiver: { mode, lineup }, url });
     await typeQuery('zebra');
 
-    fireEvent.press(await findCard(/^Zebra Crossing, Gamma/));
+    await pressElement(() => findCard(/^Zebra Crossing, Gamma/));
 
     expect(await screen.findByRole('heading', { name: 'Zebra Crossing' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Record' })).toBeOnTheScreen();
@@ -192,7 +193,7 @@ describe('search', () => {
     await launchWithReceiver({ url });
     await typeQuery('aurora');
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Clear search' }));
+    await pressByRole('button', 'Clear search');
 
     expect(await screen.findByText('Search channels and recordings')).toBeOnTheScreen();
   });

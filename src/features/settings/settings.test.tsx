@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { createDiagnosticsLog } from '@/features/diagnostics/diagnostics-log';
@@ -7,7 +7,9 @@ import { setLocale } from '@/locales/locale';
 
 import { setAppState } from '../../../tests/support/app-state';
 import { selectTab } from '../../../tests/support/channel-list';
+import { flushPromises } from '../../../tests/support/platform';
 import { launchPlayerApp, pressCard } from '../../../tests/support/player';
+import { pressByRole } from '../../../tests/support/press';
 import { launchWithReceiver } from '../../../tests/support/receivers';
 import { createTestApp } from '../../../tests/support/test-app';
 import { buildDiagnosticsReport } from './diagnostics/diagnostics-report';
@@ -22,8 +24,8 @@ jest.mock('expo-constants', () => {
 });
 
 async function press(role, name) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await pressByRole(role, name);
+  await act(flushPromises);
 }
 
 async function launchSettings() {

@@ -4,6 +4,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { openNodeDatabase } from '../../../dev/fakes/node-database';
 import { TEST_LOGIN } from '../../../dev/test-logins';
 import { findCard } from '../../../tests/support/channel-list';
+import { pressByRole } from '../../../tests/support/press';
 import { createAppWithReceiver } from '../../../tests/support/receivers';
 import { createTestApp } from '../../../tests/support/test-app';
 
@@ -36,7 +37,7 @@ describe('a database that fails to open', () => {
     const { app, intactContent } = await launchWithDamagedDatabase();
     writeFileSync(app.services.databasePath, intactContent);
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+    await pressByRole('button', 'Retry');
 
     expect(await screen.findByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
   });
@@ -44,8 +45,8 @@ describe('a database that fails to open', () => {
   it('is replaced after a confirmed reset', async () => {
     await launchWithDamagedDatabase();
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Reset app data' }));
-    fireEvent.press(await screen.findByRole('button', { name: 'Reset' }));
+    await pressByRole('button', 'Reset app data');
+    await pressByRole('button', 'Reset');
 
     expect(await screen.findByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
   });
@@ -56,8 +57,8 @@ describe('a database that fails to open', () => {
     writeFileSync(app.services.databasePath, DAMAGED_CONTENT);
     await app.launch();
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Reset app data' }));
-    fireEvent.press(await screen.findByRole('button', { name: 'Reset' }));
+    await pressByRole('button', 'Reset app data');
+    await pressByRole('button', 'Reset');
 
     await screen.findByRole('heading', { name: 'Add your receiver' });
     expect([...app.services.secretStorage.secrets.values()]).toEqual([]);

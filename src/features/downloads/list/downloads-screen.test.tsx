@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { writeFileSync } from 'node:fs';
 import { ScrollView } from 'react-native';
 
@@ -6,6 +6,7 @@ import { openNodeDatabase } from '../../../../dev/fakes/node-database';
 import { findCard, selectTab } from '../../../../tests/support/channel-list';
 import { FILM, launchQueue, STALL_BYTES } from '../../../../tests/support/download-queue';
 import { pressButton, setWindowSize, waitForPlayback } from '../../../../tests/support/player';
+import { pressByRole, pressElement } from '../../../../tests/support/press';
 import { recordRenderedComponents } from '../../../../tests/support/rendered-components';
 import { createTestApp } from '../../../../tests/support/test-app';
 
@@ -133,7 +134,7 @@ describe('a running download', () => {
     );
 
     await selectTab('Settings');
-    fireEvent.press(await screen.findByRole('switch', { name: /notification/i }));
+    await pressByRole('switch', /notification/i);
 
     await waitFor(() => expect(services.notifications.visibleNotification).toBeNull());
   });
@@ -155,7 +156,7 @@ it('cancels a waiting download', async () => {
 
   await pressButton('Cancel download: Second');
 
-  await waitFor(() => expect(screen.queryByText('Second')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Second')).not.toBeOnTheScreen());
 });
 
 it('scrolls to the top when its selected tab is pressed', async () => {
@@ -201,7 +202,7 @@ describe('a finished download', () => {
     harness.kill();
     await harness.app.launch('/downloads');
 
-    fireEvent.press(await findCard(/^Kept, .*1.0 MB · receiver removed$/));
+    await pressElement(() => findCard(/^Kept, .*1.0 MB · receiver removed$/));
 
     await waitForPlayback();
     expect(harness.services.engines.libVlc.engine.state.status).toBe('playing');

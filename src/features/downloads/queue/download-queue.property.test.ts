@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 
-import { installSkippableClock } from '../../../../tests/support/clock';
 import {
   createContent,
   getPartPath,
@@ -128,7 +127,6 @@ function createScheduleRunner(harness) {
 }
 
 it('ends every schedule with files identical to their source, and no other file', async () => {
-  installSkippableClock();
   const harness = await launchQueue();
   const { receiver, services } = harness;
   await harness.app.database.exec('PRAGMA synchronous = OFF');

@@ -6,6 +6,7 @@ import {
   requestDownload,
   waitUntilDownloaded,
 } from '../../../../tests/support/downloads';
+import { pressElement } from '../../../../tests/support/press';
 import { pressControl } from '../../../../tests/support/receiver-editor';
 import {
   createAppWithReceiver,
@@ -118,7 +119,7 @@ describe('the receiver list', () => {
   it('opens the editor from the action behind a card', async () => {
     await launchWithReceiver({ url: '/receivers' });
 
-    fireEvent.press(await screen.findByLabelText('Edit', { includeHiddenElements: true }));
+    await pressElement(() => screen.findByLabelText('Edit', { includeHiddenElements: true }));
 
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Living room');
   });
