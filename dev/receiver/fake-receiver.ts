@@ -128,6 +128,9 @@ export async function createFakeReceiver(options: FakeReceiverOptions = {}): Pro
     webPort = 0,
     streamPort = 0,
     relayPort = 0,
+    transcodingPort = 0,
+    iptvPort = 0,
+    hlsPort = 0,
     webUsesHttps = false,
     streamUsesHttps = false,
     ...overrides
@@ -136,9 +139,9 @@ export async function createFakeReceiver(options: FakeReceiverOptions = {}): Pro
     web: webPort,
     stream: streamPort,
     relay: relayPort,
-    transcoding: 0,
-    iptv: 0,
-    hls: 0,
+    transcoding: transcodingPort,
+    iptv: iptvPort,
+    hls: hlsPort,
   };
   const listeners = createListeners({ host, webUsesHttps, streamUsesHttps }, ports, () => state);
   await listeners.start();

@@ -56,6 +56,9 @@ export interface ListenOptions {
   webPort: number;
   streamPort: number;
   relayPort: number;
+  transcodingPort: number;
+  iptvPort: number;
+  hlsPort: number;
   webUsesHttps: boolean;
   /** Stands for a reverse proxy: the stream server itself has no TLS. */
   streamUsesHttps: boolean;

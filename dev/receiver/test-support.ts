@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import net from 'node:net';
 
 import { waitUntil } from '../../tests/support/playback/wait-until';
+import { allocateReceiverPorts } from '../../tests/support/reserved-ports';
 import { createFakeReceiver, type FakeReceiver, type FakeReceiverOptions } from './fake-receiver';
 
 const receivers: FakeReceiver[] = [];
@@ -11,7 +12,7 @@ afterEach(() => Promise.all(receivers.splice(0).map((receiver) => receiver.stop(
 
 /** Starts a receiver that stops after the current test. */
 export async function startReceiver(options?: FakeReceiverOptions): Promise<FakeReceiver> {
-  const receiver = await createFakeReceiver(options);
+  const receiver = await createFakeReceiver({ ...(await allocateReceiverPorts()), ...options });
   receivers.push(receiver);
   return receiver;
 }
