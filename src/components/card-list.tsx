@@ -65,6 +65,7 @@ export function CardList<Item>({
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         contentContainerStyle={{
+          flexGrow: 1,
           paddingHorizontal: spacing.sm,
           paddingTop: spacing.md,
           paddingBottom: spacing.xs + bottomPadding,

@@ -36,3 +36,18 @@ describe.each(RECEIVER_MODES)('recent channels of a receiver in %s mode', (mode)
     await waitForStreams(receiver, [name]);
   });
 });
+
+it('keeps a recent channel mounted when the list arrives, so that a press is not lost', async () => {
+  const { app, receiver } = await launchAndPlay('Terra Wild HD');
+  await screen.findByLabelText('Back to Terra Wild HD', { includeHiddenElements: true });
+  await app.terminate();
+  await app.database.run("DELETE FROM cached_lists WHERE list_name = 'channels'");
+  const releaseResponses = receiver.injectFault('getservices', { kind: 'hold' });
+  await app.launch();
+  const tile = await screen.findByRole('button', { name: 'Back to Terra Wild HD' });
+
+  releaseResponses();
+  await findCard(/^Aurora One HD, channel 1/);
+
+  expect(tile).toBeOnTheScreen();
+});

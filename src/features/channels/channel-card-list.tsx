@@ -6,12 +6,13 @@ import { GroupHeader } from '@/components/group-header';
 import type { Bouquet, Channel } from '@/enigma2/types';
 import { usePlayingServiceRef } from '@/features/now-playing/use-now-playing';
 import { ReceiverListBanner } from '@/features/receivers/receiver-list-banner';
-import type { ReadyResult } from '@/features/receivers/use-cached-receiver-query';
+import type { ReceiverQueryResult } from '@/features/receivers/use-cached-receiver-query';
 import { translate } from '@/locales/translate';
 
 import { createSubBouquet, getRemoteNumber, type BouquetChannel } from './bouquet-channel';
 import { ChannelCard } from './channel-card';
 import { buildChannelRows, type ChannelRow } from './channel-rows';
+import { ChannelsPlaceholder } from './channels-placeholder';
 import { listNowNextEvents } from './event-timing';
 import { SubBouquetCard } from './sub-bouquet-card';
 import { useNowNext } from './use-now-next';
@@ -40,8 +41,8 @@ function getRowType({ channel }: ChannelRow): string {
   return channel.kind === 'marker' || channel.kind === 'bouquet' ? channel.kind : 'channel';
 }
 
-/** Requests the EPG and the tuner state only now, so that the receiver answers channels first. */
-export function LoadedChannelList({
+/** One list serves every state: a remount would cancel a touch on the header. */
+export function ChannelCardList({
   receiverId,
   bouquet,
   result,
@@ -50,14 +51,20 @@ export function LoadedChannelList({
   header,
   bottomPadding,
   startsAtPlayingChannel = false,
-}: ChannelListProps & { result: ReadyResult<Channel[]> }): ReactElement {
-  const { listing, nowMs } = useNowNext(receiverId, bouquet.reference);
-  const untunable = useUntunableServiceKeys(receiverId, bouquet.reference);
+}: ChannelListProps & { result: ReceiverQueryResult<Channel[]> }): ReactElement {
+  const hasChannels =
+    result.status === 'ready' && result.data.some(({ kind }) => kind !== 'marker');
+  // The EPG and the tuner state wait, so that the receiver answers with the channels first.
+  const loadedBouquetRef = hasChannels ? bouquet.reference : null;
+  const { listing, nowMs } = useNowNext(receiverId, loadedBouquetRef);
+  const untunable = useUntunableServiceKeys(receiverId, loadedBouquetRef);
   const playingServiceRef = usePlayingServiceRef(receiverId);
   const [unsupportedChannel, setUnsupportedChannel] = useState<Channel | null>(null);
 
   const untunableServiceKeys = new Set(untunable.status === 'ready' ? untunable.data : []);
-  const rows = buildChannelRows(result.data, listing, onSubBouquetPress !== undefined);
+  const rows = hasChannels
+    ? buildChannelRows(result.data, listing, onSubBouquetPress !== undefined)
+    : [];
   const [initialIndex] = useState(() =>
     rows.findIndex(({ channel }) => channel.serviceRef === playingServiceRef),
   );
@@ -81,7 +88,7 @@ export function LoadedChannelList({
         events={listNowNextEvents(nowNext)}
         nowMs={nowMs}
         isTunerBusy={untunableServiceKeys.has(channel.serviceKey)}
-        isOffline={result.isOffline}
+        isOffline={hasChannels && result.isOffline}
         onPress={() => handlePress(channel)}
       />
     );
@@ -99,11 +106,12 @@ export function LoadedChannelList({
         initialScrollIndex={startsAtPlayingChannel && initialIndex > 0 ? initialIndex : undefined}
         ListHeaderComponent={
           <>
-            <ReceiverListBanner result={result} />
+            {hasChannels && <ReceiverListBanner result={result} />}
             {header}
           </>
         }
-        isRefreshing={result.isRefreshing}
+        ListEmptyComponent={<ChannelsPlaceholder kind={bouquet.kind} result={result} />}
+        isRefreshing={hasChannels && result.isRefreshing}
         onRefresh={result.refresh}
         bottomPadding={bottomPadding}
       />
