@@ -51,6 +51,8 @@ export async function startReceiver(
 export async function createTestApp(): Promise<TestApp> {
   const fakeServices = createFakeServices();
   const database = await fakeServices.openDatabase();
+  // Waiting for the disk blocks the event loop, and no test simulates a power loss.
+  await database.exec('PRAGMA synchronous = OFF');
   await migrateDatabase(database, MIGRATIONS);
   const services = { ...fakeServices, openDatabase: async () => database };
   let unmount: (() => void) | undefined;

@@ -129,7 +129,6 @@ function createScheduleRunner(harness) {
 it('ends every schedule with files identical to their source, and no other file', async () => {
   const harness = await launchQueue();
   const { receiver, services } = harness;
-  await harness.app.database.exec('PRAGMA synchronous = OFF');
   const runSchedule = createScheduleRunner(harness);
   const freeBytes = await services.downloadStorage.getFreeSpaceBytes();
 
