@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 
-const START_TIME_MS = Date.parse('2027-01-06T15:12:00+01:00');
+export const START_TIME_MS = Date.parse('2027-01-06T15:12:00+01:00');
 
 let skippableSetTimeout: unknown;
 

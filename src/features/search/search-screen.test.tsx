@@ -8,6 +8,7 @@ import {
   RECEIVER_MODES,
   selectTab,
 } from '../../../tests/support/channel-list';
+import { START_TIME_MS } from '../../../tests/support/clock';
 import { pressButton } from '../../../tests/support/player';
 import { pressByRole, pressElement } from '../../../tests/support/press';
 import { createAppWithReceiver, launchWithReceiver } from '../../../tests/support/receivers';
@@ -15,7 +16,7 @@ import { createAppWithReceiver, launchWithReceiver } from '../../../tests/suppor
 const url = '/search';
 
 function createEventChannel(name: string, sid: number, title: string, startsInHours: number) {
-  const startSec = Math.floor(Date.now() / 1000) + startsInHours * 3600;
+  const startSec = START_TIME_MS / 1000 + startsInHours * 3600;
   return createChannel({ name, sid, events: [{ id: sid, title, startSec, durationSec: 3600 }] });
 }
 
@@ -196,6 +197,16 @@ describe('search', () => {
     await pressByRole('button', 'Clear search');
 
     expect(await screen.findByText('Search channels and recordings')).toBeOnTheScreen();
+  });
+
+  it('leads from a tab without results to the tab that has some', async () => {
+    await launchWithReceiver({ url });
+    await typeQuery('cadenza');
+    await screen.findByText('There are results under Radio.');
+
+    await pressByRole('button', 'Show results');
+
+    expect(await findCard(/^Cadenza Classic/)).toBeOnTheScreen();
   });
 
   it('says that there are more results than it lists', async () => {
