@@ -3,10 +3,13 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { before, describe, test } from 'node:test';
 
-import { createTemporaryDirectory, runExpoCli } from './expo-cli';
+import { createTemporaryDirectory, PROJECT_DIRECTORY, runExpoCli } from './expo-cli';
+import { listUnattributedPackages } from './package-licences';
 
 const DEVELOPMENT_SOURCE_PATTERN =
   /^\/?(dev|tests|benchmarks)\/|^\/?src\/.*\.test\.tsx?$|node_modules\/(mpegts\.js|koffi|node-sqlite3-wasm|react-native-web)\//;
+
+const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
 
 const outputDirectory = createTemporaryDirectory();
 
@@ -44,6 +47,15 @@ for (const platform of ['ios', 'android']) {
         sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source)),
         [],
       );
+    });
+
+    test('contains only packages that the licence screen lists', () => {
+      const packageDirectories = listBundledSources(platform)
+        .flatMap((source) => source.match(PACKAGE_DIRECTORY_PATTERN)?.[0] ?? [])
+        .map((directory) => path.join(PROJECT_DIRECTORY, directory));
+
+      assert.notEqual(packageDirectories.length, 0);
+      assert.deepEqual(listUnattributedPackages(packageDirectories), []);
     });
   });
 }

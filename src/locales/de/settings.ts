@@ -10,10 +10,10 @@ export const settings: typeof english = {
     seekStep: 'Sprungweite',
     defaultAspect: 'Bildformat',
     subtitleLanguage: 'Untertitelsprache',
-    audioLanguage: 'Tonsprache',
+    audioLanguage: 'Audiosprache',
     automatic: 'Automatisch',
     instantZapping: 'Sofort umschalten',
-    instantZappingDetail: 'Lädt zu Hause den Folgesender vor',
+    instantZappingDetail: 'Lädt zu Hause den nächsten Sender vor',
   },
   quality: { title: 'Bildqualität', home: 'Zu Hause', away: 'Unterwegs und mobil' },
   downloads: {
@@ -51,7 +51,8 @@ export const settings: typeof english = {
   about: { title: 'Über die App', version: 'Sidetuner %{version}' },
   licences: {
     title: 'Open-Source-Lizenzen',
-    note: 'Sidetuner spielt Sendungen mit libVLC ab, das du unter der GNU LGPL 2.1 nutzen, ändern und ersetzen darfst. Die App baut außerdem auf den weiteren Bibliotheken unten auf.',
+    tabs: { playback: 'Wiedergabe', native: 'System', javascript: 'JavaScript' },
+    note: 'Sidetuner spielt Sendungen mit libVLC und den darin enthaltenen Bibliotheken ab. Du darfst sie unter den folgenden Lizenzen nutzen, ändern und ersetzen.',
     sourceCode: 'Quellcode',
     openFailed: 'Die Seite konnte nicht geöffnet werden',
   },

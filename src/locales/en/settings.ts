@@ -49,7 +49,8 @@ export const settings = {
   about: { title: 'About', version: 'Sidetuner %{version}' },
   licences: {
     title: 'Open-source licences',
-    note: 'Sidetuner plays broadcasts with libVLC, which you may use, change and replace under the GNU LGPL 2.1. It is also built on the other libraries below.',
+    tabs: { playback: 'Playback', native: 'System', javascript: 'JavaScript' },
+    note: 'Sidetuner plays broadcasts with libVLC and the libraries built into it. You may use, change and replace them under the licences below.',
     sourceCode: 'Source code',
     openFailed: 'The page could not be opened',
   },

@@ -8,7 +8,7 @@ import { useToast } from '@/components/toast';
 import { translate } from '@/locales/translate';
 import { spacing } from '@/theme/metrics';
 
-import type { Library } from './libraries';
+import type { Library } from './library';
 import licenceTexts from './licence-texts.json';
 
 interface LicenceSheetProps {
@@ -17,30 +17,31 @@ interface LicenceSheetProps {
 }
 
 export function LicenceSheet({ library, onClose }: LicenceSheetProps): ReactElement {
+  const [name, licence, copyright, sourceUrl] = library;
   const showToast = useToast();
 
   const openSource = (): void => {
     onClose();
-    Linking.openURL(library.sourceUrl).catch(() =>
+    Linking.openURL(sourceUrl).catch(() =>
       showToast(translate('settings.licences.openFailed'), 'alert-circle'),
     );
   };
 
   return (
-    <BottomSheet isVisible title={library.name} onClose={onClose}>
+    <BottomSheet isVisible title={name} onClose={onClose}>
       <OptionRow
         option={{
           key: 'source',
           icon: 'code-slash-outline',
           label: translate('settings.licences.sourceCode'),
-          detail: library.sourceUrl,
+          detail: sourceUrl,
           trailingIcon: 'open-outline',
           onPress: openSource,
         }}
       />
       <View style={styles.paragraphs}>
-        <AppText weight="600">{library.copyright}</AppText>
-        {licenceTexts[library.licence].map((paragraph, index) => (
+        <AppText weight="600">{copyright}</AppText>
+        {licenceTexts[licence].map((paragraph, index) => (
           <AppText key={index} variant="detailText" color="textSecondary">
             {paragraph}
           </AppText>
