@@ -120,7 +120,6 @@ export interface EpgEvent {
   eventId: number;
   serviceRef: string;
   serviceKey: string;
-  channelName: string;
   title: string;
   shortDescription: string;
   longDescription: string;

@@ -19,7 +19,6 @@ const EVENT_LIST = {
     e2eventdescription: 'shortdesc',
     e2eventdescriptionextended: 'longdesc',
     e2eventservicereference: 'sref',
-    e2eventservicename: 'sname',
   },
   rowSchema: z.compile(
     z.object({
@@ -31,7 +30,6 @@ const EVENT_LIST = {
       shortdesc: textField,
       longdesc: textField,
       sref: z.string().min(1),
-      sname: textField,
     }),
   ),
 };
@@ -41,18 +39,14 @@ export function decodeEpg(document: ReceiverDocument, receivedAtMs: number): Epg
   // A service without EPG data gets a placeholder row whose start is 0, null or `None`.
   const rows = readRows(document, EVENT_LIST).filter((row) => row.begin_timestamp > 0);
   const unescapeText = document.format === 'json' ? unescapeHtml : String;
-  // Events of one service are adjacent, so its key and name are computed once.
-  let service = { sref: '', key: '', name: '' };
+  // Events of one service are adjacent, so its key is computed once.
+  let service = { sref: '', key: '' };
   const events = rows.map((row): EpgEvent => {
-    if (row.sref !== service.sref) {
-      const name = cleanLine(unescapeText(row.sname));
-      service = { sref: row.sref, key: getServiceKey(row.sref), name };
-    }
+    if (row.sref !== service.sref) service = { sref: row.sref, key: getServiceKey(row.sref) };
     return {
       eventId: row.id,
       serviceRef: row.sref,
       serviceKey: service.key,
-      channelName: service.name,
       title: cleanLine(unescapeText(row.title)),
       shortDescription: cleanText(unescapeText(row.shortdesc)),
       longDescription: cleanText(unescapeText(row.longdesc)),

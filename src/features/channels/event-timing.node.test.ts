@@ -8,7 +8,6 @@ function createEvent(title: string, startMinute: number, endMinute: number) {
     eventId: 1,
     serviceRef: '1:0:19:1:1:1:C00000:0:0:0:',
     serviceKey: 'key',
-    channelName: 'Aurora One HD',
     title,
     shortDescription: '',
     longDescription: '',

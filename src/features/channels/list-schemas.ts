@@ -36,7 +36,6 @@ export const epgEventSchema: z.ZodType<EpgEvent> = z.object({
   eventId: z.number(),
   serviceRef: z.string(),
   serviceKey: z.string(),
-  channelName: z.string(),
   title: z.string(),
   shortDescription: z.string(),
   longDescription: z.string(),

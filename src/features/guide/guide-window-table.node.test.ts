@@ -16,7 +16,6 @@ function createEvent(title, startHour, endHour) {
     eventId: 1,
     serviceRef: '1:0:1:1',
     serviceKey: 'aurora',
-    channelName: 'Aurora',
     title,
     shortDescription: '',
     longDescription: '',
