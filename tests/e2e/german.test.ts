@@ -15,7 +15,7 @@ for (const mode of ['openwebif', 'dreambox'] as const) {
       await app.page.getByRole('tab', { name: 'Aufnahmen' }).click();
 
       await app.page.getByText('15 Aufnahmen').waitFor();
-      await app.page.getByText(/ · 4,1 GB$/).waitFor();
+      await app.page.getByText(/ · 4,1\sGB$/).waitFor();
     },
   );
 }

@@ -4,6 +4,7 @@ import { generateLineup } from '../../dev/receiver/lineup/generated-lineup';
 import { testFlow } from './support/flow';
 import { getCell, getCells, openGuide, scrollGuideBy, waitForWindows } from './support/guide-steps';
 import { waitForMotion } from './support/player-steps';
+import { waitForAssertions } from './support/wait-for-assertions';
 
 const CURRENT_EVENT = /^The Harbour Inspector, Aurora One HD, .*on now/;
 const NEXT_EVENT = /^Night of the Lynx, Terra Wild HD/;
@@ -31,17 +32,16 @@ testFlow('keeps the title, the logo and the ruler in step with the cells', {}, a
   const [cellBefore, pillBefore] = [await cell.boundingBox(), await pill.boundingBox()];
 
   await scrollGuideBy(app, 40, 20);
-  await app.page.evaluate(
-    'new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done)))',
-  );
 
-  const [cellAfter, pillAfter] = [await cell.boundingBox(), await pill.boundingBox()];
-  const logo = await app.page.getByLabel('Aurora One HD', { exact: true }).boundingBox();
-  assert.equal(Math.round(cellAfter.x), 81);
-  assert.equal(Math.round(cellBefore.y - cellAfter.y), 20);
-  assert.equal(logo.y, cellAfter.y);
-  // The pill also advances with the clock, by one point each 15 s.
-  assert.ok(Math.abs(pillBefore.x - pillAfter.x - 40) <= 2);
+  await waitForAssertions(async () => {
+    const [cellAfter, pillAfter] = [await cell.boundingBox(), await pill.boundingBox()];
+    const logo = await app.page.getByLabel('Aurora One HD', { exact: true }).boundingBox();
+    assert.equal(Math.round(cellAfter.x), 81);
+    assert.equal(Math.round(cellBefore.y - cellAfter.y), 20);
+    assert.equal(logo.y, cellAfter.y);
+    // The pill also advances with the clock, by one point each 15 s.
+    assert.ok(Math.abs(pillBefore.x - pillAfter.x - 40) <= 2);
+  });
 });
 
 testFlow(

@@ -4,6 +4,7 @@ import { addReceiver } from './support/add-receiver';
 import { testFlow } from './support/flow';
 import { getCard, playFromList, revealControls, waitForMotion } from './support/player-steps';
 import type { PreviewApp } from './support/preview-app';
+import { waitForAssertions } from './support/wait-for-assertions';
 
 function listStreams({ receiver }: PreviewApp): (string | null)[] {
   return receiver.getOpenStreams().map(({ channelName }) => channelName);
@@ -28,13 +29,13 @@ testFlow(
     await app.swipe({ x: 320, y: 160 }, { x: 80, y: 160 });
     await waitForOverlay(app, 'Terra Wild HD');
     await waitForMotion(app);
-    assert.deepEqual(listStreams(app), ['Terra Wild HD']);
+    await waitForAssertions(() => assert.deepEqual(listStreams(app), ['Terra Wild HD']));
 
     await revealControls(app);
     await app.getControl('button', 'common.back').click();
     await app.page.locator('video').waitFor({ state: 'detached' });
     await getCard(app, 'Aurora One HD').click({ trial: true });
-    assert.deepEqual(listStreams(app), []);
+    await waitForAssertions(() => assert.deepEqual(listStreams(app), []));
   },
 );
 
@@ -55,10 +56,12 @@ testFlow(
       .getControl('button', 'player.controls.lastWatched', { name: 'Aurora One HD' })
       .click();
     await waitForOverlay(app, 'Aurora One HD');
+    await revealControls(app);
     await app.getControl('button', 'player.controls.more').click();
     await app.getControl('button', 'player.sleepTimer.title').click();
     await app.getControl('button', 'player.sleepTimer.endOfProgramme').click();
     await app.page.getByText(/^Stops at/).waitFor();
+    await revealControls(app);
     await app.getControl('button', 'player.controls.more').click();
     await app.getControl('button', 'player.more.playOnTv').click();
     await app.page.getByText('The TV now shows Aurora One HD').waitFor();
@@ -88,6 +91,7 @@ testFlow('seeks in a recording by tapping the seekbar, and resumes there', {}, a
   await app.getControl('tab', 'components.tabs.movies').click();
   await playFromList(app, 'Test Card');
 
+  await revealControls(app);
   await app.getControl('slider', 'player.controls.seekbar').tap();
   await app.page.getByText(/^2:3\d$/).waitFor();
   await revealControls(app);
@@ -107,6 +111,7 @@ testFlow(
     await playFromList(app, 'Terra Wild HD');
     await app.page.getByText(app.translate('player.upNext')).waitFor();
 
+    await revealControls(app);
     await app.getControl('button', 'player.tools.fullScreen').click();
     await app.setDevice('portraitTablet');
     await waitForMotion(app);

@@ -33,6 +33,9 @@ testFlow('browses the cached directories while the receiver is offline', {}, asy
   await getCard(app, 'The Glass Orchard').waitFor();
   await app.page.getByRole('link', { name: 'Hard disk' }).click();
   await getCard(app, 'Night of the Lynx').waitFor();
+  // A list shows before it is cached. The cache read of the next list waits for that write.
+  await openDirectory(app, 'Series');
+  await getCard(app, 'The Night Desk').waitFor();
 
   await app.receiver.stop();
   await app.open('/movies');
