@@ -12,6 +12,8 @@ export async function migrateDatabase(
   database: Database,
   migrations: readonly string[],
 ): Promise<void> {
+  // A cached list spans many pages, and each costs system calls. WAL mode freezes the page size.
+  await database.exec('PRAGMA page_size = 16384');
   await database.exec('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
   const [row] = await database.all<{ user_version: number }>('PRAGMA user_version');
   const storedVersion = row?.user_version ?? 0;
