@@ -41,6 +41,12 @@ export async function setWindowSize(name: keyof typeof WINDOW_SIZES): Promise<vo
   await act(async () => Dimensions.set({ window: size, screen: size }));
 }
 
+/** On the first connection, the lists can show before the capabilities are known. */
+async function waitForCapabilities({ database }: TestApp): Promise<void> {
+  const statement = 'SELECT id FROM receivers WHERE capabilities_json IS NULL';
+  await waitFor(async () => expect(await database.all(statement)).toEqual([]));
+}
+
 export async function launchPlayerApp({
   url,
   preferences = {},
@@ -53,6 +59,8 @@ export async function launchPlayerApp({
     await store.set(name as PreferenceName, value);
   await setWindowSize(windowSize);
   await setup.app.launch(url);
+  if (options.receiver?.transcoding || options.receiver?.hasHls)
+    await waitForCapabilities(setup.app);
   return { ...setup, engine: setup.app.services.engines.libVlc.engine };
 }
 

@@ -8,6 +8,7 @@ import {
   hideEntry,
 } from '../../../dev/receiver/lineup/entries';
 import { TEST_LOGIN } from '../../../dev/test-logins';
+import { waitUntil } from '../../../tests/support/playback/wait-until';
 import { startClient } from '../../../tests/support/receiver-client';
 import { buildPiconResource } from '../web-urls';
 
@@ -160,6 +161,7 @@ it('answers a list request while picon lookups wait, two at a time', async () =>
       client.findPiconPath({ serviceRef: one.reference, name }, controller),
     ),
   );
+  await waitUntil(() => receiver.getRequests('file').length >= 2);
   await client.getBouquets('tv');
   controller.abort();
   await lookups;

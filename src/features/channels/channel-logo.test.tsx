@@ -116,7 +116,7 @@ describe.each(RECEIVER_MODES)('picons of a receiver in %s mode', (mode) => {
 
     await selectTab('Kids');
 
-    expect(await findCard(/^Pippo Kids, .*min left/)).toBeOnTheScreen();
+    expect(await findCard(/^Kite Junior, .*min left/)).toBeOnTheScreen();
     expect(receiver.getRequests('file').length).toBeLessThanOrEqual(4);
   });
 });
