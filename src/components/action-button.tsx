@@ -9,6 +9,7 @@ import { AppText } from './app-text';
 import { BusyContent } from './busy-content';
 import { Icon, type IconName } from './icon';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 const COMPACT_HEIGHT = 36;
 
@@ -35,6 +36,8 @@ export function ActionButton({
 }: ActionButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  // A label that wraps fills the button, and would leave the icon at its edge.
+  const showsIcon = !useIsLargeText();
   const contentColor = variant === 'outlined' ? 'textPrimary' : 'actionText';
 
   return (
@@ -53,7 +56,7 @@ export function ActionButton({
       ]}
     >
       <BusyContent isBusy={isBusy} spinnerColor={colors[contentColor]}>
-        {icon && <Icon name={icon} size={isCompact ? 17 : 20} color={contentColor} />}
+        {icon && showsIcon && <Icon name={icon} size={isCompact ? 17 : 20} color={contentColor} />}
         <AppText
           variant="buttonLabel"
           color={contentColor}

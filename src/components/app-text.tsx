@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorToken } from '@/theme/colors';
 import { useTheme } from '@/theme/theme-provider';
-import { MAX_FONT_SCALE, typography, type TextVariant } from '@/theme/typography';
+import { getMaxFontScale, typography, type TextVariant } from '@/theme/typography';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -23,7 +23,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...textProps}
       style={[
         styles.text,

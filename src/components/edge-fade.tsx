@@ -6,6 +6,8 @@ import { withOpacity } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme-provider';
 
+export const EDGE_FADE_SIZE = spacing.xxl;
+
 const GRADIENT_POINTS = {
   left: { start: { x: 1, y: 0 }, end: { x: 0, y: 0 } },
   right: { start: { x: 0, y: 0 }, end: { x: 1, y: 0 } },
@@ -27,6 +29,6 @@ export function EdgeFade({ edge }: { edge: keyof typeof GRADIENT_POINTS }): Reac
 const styles = StyleSheet.create({
   fade: { position: 'absolute', pointerEvents: 'none' },
   left: { top: 0, bottom: 0, left: 0, width: spacing.lg },
-  right: { top: 0, right: 0, bottom: 0, width: spacing.xxl },
-  bottom: { right: 0, bottom: 0, left: 0, height: spacing.xxl },
+  right: { top: 0, right: 0, bottom: 0, width: EDGE_FADE_SIZE },
+  bottom: { right: 0, bottom: 0, left: 0, height: EDGE_FADE_SIZE },
 });

@@ -4,8 +4,11 @@ import { Pressable, View, type PressableProps } from 'react-native';
 import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/themed-styles';
 
+import { useIsLargeText } from './use-is-large-text';
+
 export const MEDIA_CARD_HEIGHT = 84;
 export const MEDIA_CARD_TILE_WIDTH = 96;
+const LARGE_TEXT_TILE_WIDTH = 68;
 
 interface MediaCardProps
   extends
@@ -35,6 +38,7 @@ export function MediaCard({
 }: MediaCardProps): ReactElement {
   const styles = useStyles();
   const [isPressed, setIsPressed] = useState(false);
+  const tileWidth = useIsLargeText() ? LARGE_TEXT_TILE_WIDTH : MEDIA_CARD_TILE_WIDTH;
 
   return (
     <View style={[styles.card, (isHighlighted || isPressed) && styles.highlighted]}>
@@ -46,13 +50,13 @@ export function MediaCard({
         onPressOut={() => setIsPressed(false)}
         style={styles.target}
       >
-        <View style={styles.tile}>{leading}</View>
+        <View style={{ width: tileWidth }}>{leading}</View>
         <View style={[styles.content, Boolean(trailing) && styles.contentBeforeButton]}>
           {children}
         </View>
       </Pressable>
       {trailing && <View style={styles.trailing}>{trailing}</View>}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <View style={[styles.footer, { left: tileWidth }]}>{footer}</View>}
     </View>
   );
 }
@@ -68,7 +72,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   highlighted: { backgroundColor: colors.surfaceHigh },
   target: { flex: 1, flexDirection: 'row' },
-  tile: { width: MEDIA_CARD_TILE_WIDTH },
   content: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.md, paddingVertical: 6 },
   contentBeforeButton: { paddingRight: spacing.xs },
   trailing: {
@@ -77,11 +80,5 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     paddingRight: spacing.xs,
   },
-  footer: {
-    position: 'absolute',
-    right: 0,
-    bottom: 0,
-    left: MEDIA_CARD_TILE_WIDTH,
-    pointerEvents: 'none',
-  },
+  footer: { position: 'absolute', right: 0, bottom: 0, pointerEvents: 'none' },
 }));

@@ -8,6 +8,7 @@ import { AppText } from './app-text';
 import { BusyContent } from './busy-content';
 import { Icon, type IconName } from './icon';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 interface NoticeBannerProps {
   icon: IconName;
@@ -24,10 +25,17 @@ export function NoticeBanner({
   action,
   style,
 }: NoticeBannerProps): ReactElement {
+  const isStacked = useIsLargeText();
+
   return (
-    <View style={[styles.banner, style]}>
-      <Icon name={icon} size={24} style={styles.text} />
-      <View accessible role="alert" aria-live="polite" style={styles.texts}>
+    <View style={[styles.banner, !isStacked && styles.row, style]}>
+      {!isStacked && <Icon name={icon} size={24} style={styles.text} />}
+      <View
+        accessible
+        role="alert"
+        aria-live="polite"
+        style={[styles.texts, !isStacked && styles.rowTexts]}
+      >
         <AppText weight="700" style={styles.text}>
           {title}
         </AppText>
@@ -43,7 +51,7 @@ export function NoticeBanner({
           aria-busy={action.isBusy}
           disabled={action.isBusy}
           onPress={action.onPress}
-          style={styles.action}
+          style={[styles.action, isStacked ? styles.stackedAction : styles.rowAction]}
         >
           <BusyContent isBusy={action.isBusy ?? false} spinnerColor={fixedColors.noticeText}>
             <AppText variant="overline" align="right" style={[styles.text, styles.actionLabel]}>
@@ -59,21 +67,21 @@ export function NoticeBanner({
 const styles = StyleSheet.create({
   banner: {
     minHeight: 60,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
     paddingHorizontal: 14,
     paddingVertical: 6,
     borderRadius: radii.card,
     backgroundColor: fixedColors.noticeBackground,
   },
-  texts: { flex: 1, paddingVertical: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { paddingVertical: spacing.xs },
+  rowTexts: { flex: 1 },
   text: { color: fixedColors.noticeText },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
-    maxWidth: '36%',
     justifyContent: 'center',
   },
+  rowAction: { maxWidth: '40%' },
+  stackedAction: { alignSelf: 'flex-end' },
   actionLabel: { flexShrink: 1 },
 });

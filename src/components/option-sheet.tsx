@@ -7,8 +7,8 @@ import { AppText } from './app-text';
 import { BottomSheet, type SheetProps } from './bottom-sheet';
 import { OptionRow, type SheetOption } from './option-row';
 
-// Points that stay visible above the selected option of a long list.
-const SCROLL_MARGIN = 190;
+// In a long list. Whole rows, so that none is cut off below the title.
+const ROW_COUNT_ABOVE_SELECTION = 3;
 
 interface OptionSheetProps extends SheetProps {
   /** Pressing one calls `onClose`, then its `onPress`, which may open another sheet. */
@@ -26,7 +26,8 @@ export function OptionSheet({
   const scrollRef = useRef<ScrollView>(null);
 
   const scrollToRow = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
-    scrollRef.current?.scrollTo({ y: Math.max(0, layout.y - SCROLL_MARGIN), animated: false });
+    const y = Math.max(0, layout.y - ROW_COUNT_ABOVE_SELECTION * layout.height);
+    scrollRef.current?.scrollTo({ y, animated: false });
   };
 
   const selectOption = (option: SheetOption): void => {

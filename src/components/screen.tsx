@@ -6,6 +6,7 @@ import { createThemedStyles } from '@/theme/themed-styles';
 
 // The tab bar, or a list's own padding, covers the bottom inset.
 const DEFAULT_EDGES: readonly Edge[] = ['top', 'left', 'right'];
+export const ALL_EDGES: readonly Edge[] = [...DEFAULT_EDGES, 'bottom'];
 
 interface ScreenProps extends PropsWithChildren {
   edges?: readonly Edge[];

@@ -8,6 +8,9 @@ import { AppText } from './app-text';
 import { IconButton } from './icon-button';
 import { navigateBack } from './navigate-back';
 
+// The title shares its line with the buttons, as in the systems' navigation bars.
+const MAX_TITLE_SCALE = 1.3;
+
 interface StackHeaderProps {
   title: string;
   isModal?: boolean;
@@ -31,6 +34,7 @@ export function StackHeader({ title, isModal = false, trailing }: StackHeaderPro
         variant="headingSmall"
         align="center"
         numberOfLines={2}
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
         style={styles.title}
       >
         {title}

@@ -2,12 +2,15 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { radii, spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/theme-provider';
 import { createThemedStyles } from '@/theme/themed-styles';
 
 import { ActionButton } from './action-button';
 import { AppText } from './app-text';
-import { Icon, type IconName } from './icon';
+import type { IconName } from './icon';
+import { IconDisc } from './icon-disc';
 import { LinkButton } from './link-button';
+import { useIsLargeText } from './use-is-large-text';
 
 interface StatusPanelProps {
   icon: IconName;
@@ -26,6 +29,9 @@ export function StatusPanel({
   secondaryAction,
 }: StatusPanelProps): ReactElement {
   const styles = useStyles();
+  const { colors } = useTheme();
+  // The disc would push the buttons out of view.
+  const showsIcon = !useIsLargeText();
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -34,9 +40,15 @@ export function StatusPanel({
       contentContainerStyle={styles.scrollContent}
     >
       <View style={styles.panel}>
-        <View style={styles.disc}>
-          <Icon name={icon} size={46} color="textSecondary" />
-        </View>
+        {showsIcon && (
+          <IconDisc
+            icon={icon}
+            size={110}
+            iconSize={46}
+            color="textSecondary"
+            backgroundColor={colors.surfaceHigh}
+          />
+        )}
         <View style={styles.texts}>
           <AppText role="heading" variant="headingMedium" align="center">
             {title}
@@ -66,14 +78,6 @@ const useStyles = createThemedStyles((colors) => ({
     padding: spacing.xxl,
     borderRadius: radii.card,
     backgroundColor: colors.surfaceLow,
-  },
-  disc: {
-    width: 110,
-    height: 110,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.round,
-    backgroundColor: colors.surfaceHigh,
   },
   texts: { width: '100%', maxWidth: 360, gap: spacing.sm },
   actions: { minWidth: 180, maxWidth: '100%', gap: spacing.sm },

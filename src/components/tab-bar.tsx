@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { translate, type MessageKey } from '@/locales/translate';
-import { MAX_OVERLAY_WIDTH } from '@/theme/metrics';
+import { MAX_OVERLAY_WIDTH, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/themed-styles';
 
 import { AppText } from './app-text';
@@ -14,7 +14,7 @@ import { Touchable } from './touchable';
 
 const TAB_BAR_HEIGHT = 50;
 // Five labels share one line of fixed height; iOS shows the large content viewer on a long press.
-const MAX_LABEL_SCALE = 1.2;
+const MAX_LABEL_SCALE = 1.1;
 
 interface TabDefinition {
   routeName: string;
@@ -92,6 +92,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               <AppText
                 color={color}
                 weight="500"
+                align="center"
                 numberOfLines={1}
                 adjustsFontSizeToFit
                 maxFontSizeMultiplier={MAX_LABEL_SCALE}
@@ -114,7 +115,21 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopColor: colors.separatorLine,
     backgroundColor: colors.screenBackground,
   },
-  tabs: { flex: 1, width: '100%', maxWidth: MAX_OVERLAY_WIDTH, flexDirection: 'row' },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1, paddingTop: 2 },
-  label: { fontSize: 11, lineHeight: 14 },
+  tabs: {
+    flex: 1,
+    width: '100%',
+    maxWidth: MAX_OVERLAY_WIDTH,
+    flexDirection: 'row',
+    paddingHorizontal: spacing.sm,
+  },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+    paddingTop: 2,
+  },
+  // The tabs are equally wide, unless a label such as "Einstellungen" exceeds `minWidth`.
+  label: { minWidth: 58, fontSize: 11, lineHeight: 14 },
 }));

@@ -21,7 +21,7 @@ interface TabHeaderProps extends PropsWithChildren {
 export function TabHeader({ title, subtitle, children }: TabHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <View style={[styles.titles, subtitle && styles.truncatedTitles]}>
+      <View style={styles.titles}>
         <AppText role="heading" variant="headingLarge" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </AppText>
@@ -37,6 +37,8 @@ export function TabHeader({ title, subtitle, children }: TabHeaderProps): ReactE
               variant="detailText"
               color="textSecondary"
               numberOfLines={1}
+              // The text ends with the status, which the dot's colour alone must not carry.
+              ellipsizeMode="middle"
               style={styles.subtitleText}
             >
               {subtitle.text}
@@ -54,18 +56,13 @@ const styles = StyleSheet.create({
   header: {
     minHeight: 60,
     flexDirection: 'row',
-    // With large text the buttons move below the title.
-    flexWrap: 'wrap',
-    alignContent: 'center',
     alignItems: 'center',
-    columnGap: spacing.sm,
+    gap: spacing.sm,
     paddingVertical: spacing.xs,
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
   },
-  titles: { flexGrow: 1, maxWidth: '100%', gap: 2 },
-  // A long subtitle must not displace the buttons.
-  truncatedTitles: { flexBasis: 0 },
+  titles: { flex: 1, gap: 2 },
   subtitle: {
     flexDirection: 'row',
     alignItems: 'center',

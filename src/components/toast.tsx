@@ -12,7 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { fixedColors } from '@/theme/colors';
-import { MAX_OVERLAY_WIDTH, spacing } from '@/theme/metrics';
+import { MAX_OVERLAY_WIDTH, radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/themed-styles';
 
 import { AppText } from './app-text';
@@ -54,9 +54,9 @@ function ToastOverlay({ toast }: { toast: Toast }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const content = (
-    <View style={[styles.host, { top: insets.top + spacing.sm }]}>
+    <View style={[styles.host, { top: insets.top + 2 }]}>
       <Animated.View entering={FadeIn} style={styles.toast}>
-        {toast.icon && <Icon name={toast.icon} size={18} />}
+        {toast.icon && <Icon name={toast.icon} size={24} />}
         <AppText weight="600" style={styles.message}>
           {toast.message}
         </AppText>
@@ -82,19 +82,22 @@ export function useToast(): ShowToast {
 const useStyles = createThemedStyles((colors) => ({
   host: {
     position: 'absolute',
-    right: spacing.lg,
-    left: spacing.lg,
+    right: spacing.md,
+    left: spacing.md,
     alignItems: 'center',
     pointerEvents: 'none',
   },
+  // Covers a phone's header entirely; a smaller toast would leave half of its title.
   toast: {
+    width: '100%',
+    minHeight: 58,
     maxWidth: MAX_OVERLAY_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.md,
-    borderRadius: spacing.xxl,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.sheet,
     backgroundColor: colors.neutralFill,
     boxShadow: [
       { offsetX: 0, offsetY: 4, blurRadius: 16, spreadDistance: -4, color: fixedColors.backdrop },

@@ -19,3 +19,14 @@ export const typography = StyleSheet.create({
 export type TextVariant = keyof typeof typography;
 
 export const MAX_FONT_SCALE = 2;
+
+// As on both systems, large type grows less than body text, so a long German word fits a line.
+const MAX_HEADING_SCALES: Partial<Record<TextVariant, number>> = {
+  displayHeading: 1.35,
+  headingLarge: 1.5,
+  headingMedium: 1.7,
+};
+
+export function getMaxFontScale(variant: TextVariant): number {
+  return MAX_HEADING_SCALES[variant] ?? MAX_FONT_SCALE;
+}
