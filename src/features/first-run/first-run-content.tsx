@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/action-button';
 import { AppIcon } from '@/components/app-icon';
 import { AppText } from '@/components/app-text';
+import { FadingScrollView } from '@/components/fading-scroll-view';
 import { Icon } from '@/components/icon';
 import { LinkButton } from '@/components/link-button';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { usePlayerActions } from '@/features/now-playing/use-player-actions';
 import { DiscoveryList } from '@/features/receivers/discovery/discovery-list';
 import type { DiscoveredReceiver } from '@/features/receivers/discovery/use-discovered-receivers';
@@ -25,10 +27,12 @@ function addDiscoveredReceiver({ name, address }: DiscoveredReceiver): void {
 
 export function FirstRunContent(): ReactNode {
   const { pickLocalFile } = usePlayerActions();
+  // The tagline would push the discovered receivers out of view.
+  const showsTagline = !useIsLargeText();
 
   return (
     <>
-      <ScrollView contentContainerStyle={styles.scrollContent} alwaysBounceVertical={false}>
+      <FadingScrollView>
         <View style={styles.artwork}>
           <TileWall />
         </View>
@@ -42,12 +46,14 @@ export function FirstRunContent(): ReactNode {
           <AppText role="heading" variant="displayHeading" align="center">
             {translate('receivers.addYourReceiver')}
           </AppText>
-          <AppText color="textSecondary" align="center" style={styles.tagline}>
-            {translate('receivers.tagline')}
-          </AppText>
+          {showsTagline && (
+            <AppText color="textSecondary" align="center" style={styles.tagline}>
+              {translate('receivers.tagline')}
+            </AppText>
+          )}
           <DiscoveryList onSelect={addDiscoveredReceiver} />
         </View>
-      </ScrollView>
+      </FadingScrollView>
       <View style={[styles.column, styles.footer]}>
         <View style={styles.hint}>
           <Icon name="information-circle-outline" size={17} color="textSecondary" />
@@ -67,24 +73,23 @@ export function FirstRunContent(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  scrollContent: { flexGrow: 1 },
-  artwork: { flexGrow: 1, minHeight: 96 },
+  artwork: { flexGrow: 1, minHeight: APP_ICON_SIZE },
   column: {
     width: '100%',
     maxWidth: MAX_OVERLAY_WIDTH,
     alignSelf: 'center',
     paddingHorizontal: spacing.xl,
   },
-  introduction: { gap: spacing.md, marginTop: -APP_ICON_SIZE * 0.75, paddingBottom: spacing.xl },
+  introduction: { gap: spacing.md, marginTop: -APP_ICON_SIZE * 0.75 },
   appIcon: { alignSelf: 'center' },
-  tagline: { maxWidth: 270, alignSelf: 'center', marginBottom: spacing.xs },
+  tagline: { maxWidth: 270, alignSelf: 'center', marginBottom: spacing.sm },
   footer: { gap: spacing.xs, paddingBottom: spacing.sm },
   hint: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingVertical: spacing.md,
+    paddingBottom: spacing.md,
   },
   hintText: { flexShrink: 1 },
 });

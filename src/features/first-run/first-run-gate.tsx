@@ -11,7 +11,7 @@ export function FirstRunGate({ children }: { children: ReactNode }): ReactNode {
   if (receiverId !== null) return children;
 
   return (
-    <Screen edges={['left', 'right']}>
+    <Screen>
       <FirstRunContent />
     </Screen>
   );

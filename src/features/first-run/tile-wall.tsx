@@ -1,7 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/icon';
 import { TintGradient } from '@/components/tint-gradient';
@@ -54,7 +53,6 @@ function Tile({ rowIndex, columnIndex }: { rowIndex: number; columnIndex: number
 export function TileWall(): ReactNode {
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
-  const topInset = useSafeAreaInsets().top;
   const overhang = width * Math.tan((ROTATION_DEGREES * Math.PI) / 180);
   const columnCount = Math.ceil(width / (TILE_WIDTH + TILE_GAP)) + 2;
   const rowCount = Math.ceil((height * 0.7 + overhang) / (TILE_HEIGHT + TILE_GAP));
@@ -75,12 +73,7 @@ export function TileWall(): ReactNode {
         </View>
       </View>
       <LinearGradient colors={[clear, opaque]} locations={[0.58, 0.98]} style={styles.bottomFade} />
-      {/* Keeps the status bar legible. */}
-      <LinearGradient
-        colors={[opaque, clear]}
-        locations={[0.3, 1]}
-        style={[styles.topFade, { height: topInset + TILE_HEIGHT }]}
-      />
+      <LinearGradient colors={[opaque, clear]} style={styles.topFade} />
     </View>
   );
 }
@@ -96,7 +89,7 @@ const styles = StyleSheet.create({
   wall: { position: 'absolute', gap: TILE_GAP, transform: [{ rotate: `-${ROTATION_DEGREES}deg` }] },
   // Overlaps the edge, where a fractional height would leave a line of tiles.
   bottomFade: { position: 'absolute', top: 0, right: 0, bottom: -1, left: 0 },
-  topFade: { position: 'absolute', top: 0, right: 0, left: 0 },
+  topFade: { position: 'absolute', top: 0, right: 0, left: 0, height: TILE_HEIGHT },
   row: { flexDirection: 'row', gap: TILE_GAP },
   shiftedRow: { transform: [{ translateX: TILE_WIDTH / 3 }] },
   tile: {

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
 
 import { TabHeader } from '@/components/tab-header';
+import { joinDetails } from '@/locales/join-details';
 import { translate } from '@/locales/translate';
 
 import { describeReceiverStatus } from './describe-receiver-status';
@@ -21,7 +22,7 @@ function buildSubtitle(
   const { label, color } = describeReceiverStatus(lastStatus, location);
   const isUnremarkable = lastStatus === 'online' && location === 'home';
   return {
-    text: isUnremarkable ? name : `${name} · ${label}`,
+    text: isUnremarkable ? name : joinDetails(name, label),
     dotColor: color,
     label: translate('receivers.headerLabel', { name, status: label }),
     onPress: () => router.navigate('/receivers'),

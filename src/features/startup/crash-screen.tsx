@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 
-import { Screen } from '@/components/screen';
+import { ALL_EDGES, Screen } from '@/components/screen';
 import { StatusPanel } from '@/components/status-panel';
 import { useDiagnosticsLog } from '@/features/diagnostics/use-diagnostics-log';
 import { translate } from '@/locales/translate';
@@ -16,7 +16,7 @@ export function CrashScreen({ error, resetErrorBoundary }: FallbackProps): React
   }, [log, error]);
 
   return (
-    <Screen edges={['top', 'bottom', 'left', 'right']}>
+    <Screen edges={ALL_EDGES}>
       <StatusPanel
         icon="warning-outline"
         title={translate('startup.crashTitle')}

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/screen';
+import { ALL_EDGES, Screen } from '@/components/screen';
 import { StatusPanel } from '@/components/status-panel';
 import { translate } from '@/locales/translate';
 
 export function NotFoundScreen(): ReactNode {
   return (
-    <Screen edges={['top', 'bottom', 'left', 'right']}>
+    <Screen edges={ALL_EDGES}>
       <StatusPanel
         icon="link-outline"
         title={translate('startup.notFoundTitle')}

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 
 import { ConfirmSheet } from '@/components/confirm-sheet';
-import { Screen } from '@/components/screen';
+import { ALL_EDGES, Screen } from '@/components/screen';
 import { StatusPanel } from '@/components/status-panel';
 import { DatabaseVersionError } from '@/database/migrate';
 import { translate } from '@/locales/translate';
@@ -30,7 +30,7 @@ export function StorageErrorScreen({ error, onRetry }: StorageErrorScreenProps):
 
   return (
     <ThemeProvider appearance="system">
-      <Screen edges={['top', 'bottom', 'left', 'right']}>
+      <Screen edges={ALL_EDGES}>
         <StatusPanel
           icon="server-outline"
           title={translate('startup.storageFailedTitle')}

@@ -13,7 +13,7 @@ export const receiverEditor: typeof english = {
   locations: { home: 'Zu Hause', away: 'Unterwegs' },
   home: {
     host: 'Host',
-    hostPlaceholder: 'IP-Adresse oder Hostname',
+    hostPlaceholder: 'IP-Adresse oder Name',
     webPort: 'Web-Port',
     streamPort: 'Stream-Port',
     useHttps: 'HTTPS verwenden',
@@ -25,14 +25,14 @@ export const receiverEditor: typeof english = {
     streamPort: 'Ext. Stream-Port',
     useHttps: 'HTTPS unterwegs verwenden',
   },
-  awayDetail: 'Eine zweite Adresse für außer Haus',
+  awayDetail: 'Zweite Adresse für den Fernzugriff',
   awayAdvice:
     'Sidetuner nutzt die Adresse, die antwortet. Ein VPN ist der sichere Weg: Ohne VPN oder HTTPS können andere dein Passwort mitlesen.',
   test: 'Testen',
   save: 'Speichern',
   connected: 'Verbunden',
   imageVersion: 'Image-Version %{version}',
-  onlyWebPortFailed: 'Das betrifft den Web-Port. Der Stream-Port antwortet.',
+  onlyWebPortFailed: 'Nur der Web-Port ist betroffen. Der Stream-Port antwortet.',
   savedWithProblem: 'Gespeichert. %{problem}',
   saveFailedTitle: 'Der Receiver konnte nicht gespeichert werden',
   saveFailedDetail: 'Deine Eingaben sind noch da. Gib Speicher frei und versuche es noch einmal.',
@@ -42,7 +42,7 @@ export const receiverEditor: typeof english = {
   errors: {
     nameMissing: 'Gib einen Namen ein.',
     nameTooLong: 'Verwende höchstens %{maximum} Zeichen.',
-    hostMissing: 'Gib die IP-Adresse oder den Hostnamen des Receivers ein.',
+    hostMissing: 'Gib die IP-Adresse oder den Hostnamen ein.',
     hostInvalid: 'Gib eine IP-Adresse oder einen Hostnamen ein, etwa 192.168.1.40.',
     portInvalid: 'Gib eine Zahl von 1 bis 65535 ein.',
     usernameMissing: 'Gib den Benutzernamen ein, meist root.',
@@ -59,7 +59,7 @@ export const receiverEditor: typeof english = {
     },
     unauthorized: {
       title: 'Stream-Anmeldung fehlgeschlagen',
-      detail: 'Der Stream-Port hat Benutzername oder Passwort nicht akzeptiert.',
+      detail: 'Benutzername oder Passwort wurde am Stream-Port abgelehnt.',
     },
     plainHttpOnly: {
       title: 'Stream-Port hat kein HTTPS',

@@ -10,7 +10,7 @@ export const receiverErrors: typeof english = {
   unreachable: {
     title: 'Receiver nicht erreichbar',
     detail:
-      'Prüfe Host und Web-Port, ob der Receiver an ist und ob Sidetuner das lokale Netzwerk nutzen darf.',
+      'Prüfe Host und Web-Port. Der Receiver muss an sein, und Sidetuner braucht Zugriff auf das lokale Netzwerk.',
   },
   otherDevice: {
     title: 'Receiver nicht erreichbar',
@@ -33,10 +33,10 @@ export const receiverErrors: typeof english = {
   },
   unauthorized: {
     title: 'Prüfe dein Passwort',
-    detail: 'Der Receiver hat Benutzername oder Passwort nicht akzeptiert.',
+    detail: 'Benutzername oder Passwort wurde abgelehnt.',
   },
   forbidden: {
-    title: 'Dieses Netzwerk ist nicht erlaubt',
+    title: 'Netzwerk nicht zugelassen',
     detail:
       'Schalte in den Webinterface-Einstellungen des Receivers die Anmeldung (HTTP-Authentifizierung) oder den VPN-Zugriff ein.',
   },

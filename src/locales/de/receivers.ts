@@ -7,8 +7,8 @@ export const receivers: typeof english = {
   editReceiver: 'Receiver bearbeiten',
   addYourReceiver: 'Verbinde deinen Receiver',
   tagline: 'Live-TV, Radio und deine Aufnahmen, in jedem Zimmer.',
-  webInterfaceHint: 'Sein Webinterface muss eingeschaltet sein.',
-  playLocalFile: 'Datei auf diesem Gerät abspielen',
+  webInterfaceHint: 'Das Webinterface muss eingeschaltet sein.',
+  playLocalFile: 'Lokale Datei abspielen',
   away: 'Unterwegs',
   status: {
     online: 'Online',
@@ -22,11 +22,11 @@ export const receivers: typeof english = {
   listHint:
     'Tippe auf einen Receiver, um ihn zu nutzen. Wische nach links, um ihn zu bearbeiten oder zu löschen.',
   menuLabel: 'Optionen für %{name}',
-  deleteTitle: '%{name} löschen?',
+  deleteTitle: '„%{name}“ löschen?',
   deleteMessage:
     'Passwort und gespeicherte Listen werden von diesem Gerät entfernt. Deine Downloads bleiben erhalten.',
   discovery: {
-    title: 'In der Nähe gefunden',
+    title: 'Im Netzwerk gefunden',
     allow: 'Erlauben',
     permissionDeniedTitle: 'Lokales Netzwerk gesperrt',
     permissionDeniedDetail: 'Sidetuner braucht Zugriff, um deinen Receiver zu erreichen.',

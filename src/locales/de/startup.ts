@@ -3,7 +3,7 @@ import type { startup as english } from '../en/startup';
 export const startup: typeof english = {
   storageFailedTitle: 'Deine Daten lassen sich nicht öffnen',
   storageFailedMessage:
-    'Gib Speicherplatz frei und versuche es erneut. Deine Downloads bleiben erhalten. (%{cause})',
+    'Gib Speicherplatz frei und versuche es erneut. Deine Downloads bleiben erhalten.\n\nDetails: %{cause}',
   storageTooNew:
     'Sie stammen aus einer neueren Version von Sidetuner. Aktualisiere die App, um sie zu öffnen.',
   reset: 'App-Daten zurücksetzen',

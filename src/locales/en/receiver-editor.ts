@@ -11,7 +11,7 @@ export const receiverEditor = {
   locations: { home: 'Home', away: 'Away' },
   home: {
     host: 'Host',
-    hostPlaceholder: 'IP address or host name',
+    hostPlaceholder: 'IP address or name',
     webPort: 'Web port',
     streamPort: 'Stream port',
     useHttps: 'Use HTTPS',
@@ -21,7 +21,7 @@ export const receiverEditor = {
     hostPlaceholder: 'VPN address or domain',
     webPort: 'Away web port',
     streamPort: 'Away stream port',
-    useHttps: 'Use HTTPS away',
+    useHttps: 'Use HTTPS when away',
   },
   awayDetail: 'A second address for outside your home',
   awayAdvice:
@@ -30,7 +30,7 @@ export const receiverEditor = {
   save: 'Save',
   connected: 'Connected',
   imageVersion: 'Image version %{version}',
-  onlyWebPortFailed: 'This concerns the web port. The stream port answers.',
+  onlyWebPortFailed: 'Only the web port failed. The stream port answers.',
   savedWithProblem: 'Saved. %{problem}',
   saveFailedTitle: 'The receiver could not be saved',
   saveFailedDetail: 'Your entries are still here. Free some storage and try again.',

@@ -19,7 +19,7 @@ export const receivers = {
   listTime: 'Showing the list from %{time}',
   listHint: 'Tap a receiver to use it. Swipe left to edit or delete.',
   menuLabel: 'Options for %{name}',
-  deleteTitle: 'Delete %{name}?',
+  deleteTitle: 'Delete “%{name}”?',
   deleteMessage:
     'Its password and saved lists are removed from this device. Your downloads are kept.',
   discovery: {

@@ -1,6 +1,7 @@
 export const startup = {
   storageFailedTitle: 'Your data could not be opened',
-  storageFailedMessage: 'Free up some storage and try again. Your downloads are safe. (%{cause})',
+  storageFailedMessage:
+    'Free up some storage and try again. Your downloads are safe.\n\nDetails: %{cause}',
   storageTooNew: 'It was saved by a newer version of Sidetuner. Update the app to open it.',
   reset: 'Reset app data',
   resetTitle: 'Reset app data?',
@@ -12,6 +13,6 @@ export const startup = {
     'Your receivers and downloads are safe. If it happens again, share the diagnostics log from Settings.',
   restart: 'Start again',
   notFoundTitle: 'This link leads nowhere',
-  notFoundMessage: 'Sidetuner has no screen for it.',
+  notFoundMessage: 'Sidetuner cannot open it.',
   showChannels: 'Show channels',
 };

@@ -11,6 +11,7 @@ import {
 } from '../../e2e/support/add-receiver';
 import type { PreviewApp } from '../../e2e/support/preview-app';
 import { revealRowActions } from '../../e2e/support/receiver-list';
+import { openSettings } from '../../e2e/support/settings-steps';
 import type { Scene } from '../scene';
 
 type PreviewGlobals = typeof globalThis & { previewFakes: { discovery: FakeDiscovery } };
@@ -56,6 +57,9 @@ const firstRun: Scene = {
     );
     await waitForMessage(app, 'receivers.discovery.permissionDeniedTitle');
     await capture('permission-denied');
+
+    await app.getControl('tab', 'components.tabs.movies').click();
+    await capture('movies');
   },
 };
 
@@ -71,7 +75,12 @@ const editor: Scene = {
     await capture('invalid');
 
     await fillReceiverForm(app, app.translate('receiverEditor.namePlaceholder'));
-    await runTest(app, 'receiverEditor.connected');
+    const releaseResponse = app.receiver.injectFault('about', { kind: 'hold' });
+    await app.getControl('button', 'receiverEditor.test').click();
+    await capture('testing');
+
+    releaseResponse();
+    await waitForMessage(app, 'receiverEditor.connected');
     await capture('connected');
 
     app.receiver.setOptions({ streamLogin: SPECIAL_CHARACTER_LOGIN });
@@ -97,6 +106,30 @@ const editor: Scene = {
 
     await app.getControl('button', 'common.close').click();
     await capture('discard');
+  },
+};
+
+const saving: Scene = {
+  name: 'receiver-save',
+  receiver: { webLogin: TEST_LOGIN },
+  async run(app, capture) {
+    await app.getControl('button', 'receivers.add').click();
+    await fillReceiverForm(app, LONG_NAME);
+    // The preview keeps passwords in localStorage.
+    await app.page.evaluate('Storage.prototype.setItem = () => { throw new Error("ENOSPC"); }; 0');
+    await app.getControl('button', 'receiverEditor.save').click();
+    await waitForMessage(app, 'receiverEditor.saveFailedTitle');
+    await capture('failed');
+
+    await app.open();
+    await app.receiver.stop();
+    await addReceiver(app, LONG_NAME);
+    await capture('unreachable');
+
+    await openSettings(app);
+    const toastText = app.translate('receiverEditor.savedWithProblem', { problem: '' });
+    await app.page.getByText(toastText).waitFor({ state: 'hidden' });
+    await capture('long-name-in-settings');
   },
 };
 
@@ -135,14 +168,19 @@ const list: Scene = {
     const stopped = await createFakeReceiver();
     await stopped.stop();
     await addToList({ ...app, receiver: stopped }, LONG_NAME);
+    const releaseResponse = app.receiver.injectFault('about', { kind: 'hold' });
     await app.open('/receivers');
     await waitForMessage(app, 'receivers.status.authError').finally(other.stop);
+    await capture('checking');
+
+    releaseResponse();
+    await waitForMessage(app, 'receivers.status.online');
     await capture('statuses');
 
     await revealRowActions(app, 'Studio');
     await capture('swiped');
 
-    await app.getControl('button', 'receivers.menuLabel', { name: LONG_NAME }).click();
+    await app.getControl('button', 'receivers.menuLabel', { name: LONG_NAME }).tap();
     await capture('menu');
 
     await app.getControl('button', 'common.delete').click();
@@ -150,4 +188,4 @@ const list: Scene = {
   },
 };
 
-export const scenes: Scene[] = [firstRun, editor, wrongPassword, list];
+export const scenes: Scene[] = [firstRun, editor, saving, wrongPassword, list];

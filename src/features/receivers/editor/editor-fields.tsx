@@ -51,6 +51,7 @@ export function EditorFields({ hasAuthError }: { hasAuthError: boolean }): React
         <EditorField
           name="password"
           label={translate('receiverEditor.password')}
+          placeholder={translate('receiverEditor.optional')}
           autoComplete="current-password"
           autoFocus={hasAuthError}
           secureTextEntry

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/action-button';
 import { ContentColumn } from '@/components/content-column';
 import { NoticeBanner } from '@/components/notice-banner';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { translate } from '@/locales/translate';
 import { spacing } from '@/theme/metrics';
 
@@ -13,6 +14,7 @@ import type { EditorActions } from './use-editor-actions';
 export function EditorFooter({ actions }: { actions: EditorActions }): ReactNode {
   const { testResults, isTesting, saveStatus } = actions;
   const isSaving = saveStatus === 'pending' || saveStatus === 'success';
+  const buttonStyle = [styles.button, !useIsLargeText() && styles.equalButton];
 
   return (
     <ContentColumn style={styles.footer}>
@@ -42,13 +44,13 @@ export function EditorFooter({ actions }: { actions: EditorActions }): ReactNode
           onPress={actions.runTest}
           isBusy={isTesting}
           isDisabled={isSaving}
-          style={styles.button}
+          style={buttonStyle}
         />
         <ActionButton
           label={translate('receiverEditor.save')}
           onPress={actions.saveReceiver}
           isBusy={isSaving}
-          style={styles.button}
+          style={buttonStyle}
         />
       </View>
     </ContentColumn>
@@ -61,9 +63,11 @@ const styles = StyleSheet.create({
     maxHeight: '68%',
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingBottom: spacing.md,
   },
   results: { gap: spacing.sm },
   buttons: { flexDirection: 'row', gap: spacing.md },
-  button: { flex: 1, paddingHorizontal: spacing.sm },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+  // Not with large text, where "Speichern" needs more than half of the row.
+  equalButton: { flexBasis: 0 },
 });

@@ -1,7 +1,8 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, StyleSheet, TextInput, View, type ScrollView } from 'react-native';
 
 import { ContentColumn } from '@/components/content-column';
+import { FadingScrollView } from '@/components/fading-scroll-view';
 import { DISABLED_OPACITY, spacing } from '@/theme/metrics';
 
 /** Room above the focused field for its label and a banner. */
@@ -29,16 +30,15 @@ export function EditorScrollView({ isLocked, children }: EditorScrollViewProps):
   }, []);
 
   return (
-    <ScrollView ref={scrollView} keyboardShouldPersistTaps="handled" style={styles.scrollView}>
+    <FadingScrollView ref={scrollView} keyboardShouldPersistTaps="handled">
       <View ref={content} collapsable={false} style={isLocked && styles.locked}>
         <ContentColumn style={styles.fields}>{children}</ContentColumn>
       </View>
-    </ScrollView>
+    </FadingScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flex: 1 },
   locked: { pointerEvents: 'none', opacity: DISABLED_OPACITY },
-  fields: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  fields: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

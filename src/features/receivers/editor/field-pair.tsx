@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { spacing } from '@/theme/metrics';
-
-const MAX_PAIRED_FONT_SCALE = 1.4;
 
 /** Two fields side by side, or stacked where large text would not fit. */
 export function FieldPair({ children }: { children: [ReactNode, ReactNode] }): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  if (fontScale > MAX_PAIRED_FONT_SCALE) return children;
+  if (useIsLargeText()) return children;
 
   return (
     <View style={styles.pair}>

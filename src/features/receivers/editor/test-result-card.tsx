@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/action-button';
 import { AppText } from '@/components/app-text';
-import { Icon } from '@/components/icon';
+import { IconDisc } from '@/components/icon-disc';
 import { TintGradient } from '@/components/tint-gradient';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import type { ReceiverInfo } from '@/enigma2/types';
 import { joinDetails } from '@/locales/join-details';
 import { translate } from '@/locales/translate';
@@ -70,7 +71,8 @@ export function TestResultCard({
   const problem = describeTestProblem(result);
   const streamPortNote = describeStreamPortNote(result);
   const { tint, disc, icon } = APPEARANCES[error ? 'failure' : problem ? 'warning' : 'success'];
-  const discSize = isOneOfTwo ? COMPACT_DISC_SIZE : DISC_SIZE;
+  const isLargeText = useIsLargeText();
+  const discSize = isOneOfTwo || isLargeText ? COMPACT_DISC_SIZE : DISC_SIZE;
   const addLocation = (title: string): string =>
     isOneOfTwo ? joinDetails(translate(`receiverEditor.locations.${location}`), title) : title;
 
@@ -80,10 +82,19 @@ export function TestResultCard({
       fadeTo={darkColors.surfaceLow}
       style={[styles.card, isOneOfTwo && styles.compactCard]}
     >
-      <View accessible role="alert" aria-live="polite" style={styles.summary}>
-        <View style={[styles.disc, { width: discSize, height: discSize, backgroundColor: disc }]}>
-          <Icon name={icon} size={discSize * ICON_TO_DISC_RATIO} color="actionText" />
-        </View>
+      <View
+        accessible
+        role="alert"
+        aria-live="polite"
+        style={[styles.summary, isLargeText && styles.tallSummary]}
+      >
+        <IconDisc
+          icon={icon}
+          size={discSize}
+          iconSize={discSize * ICON_TO_DISC_RATIO}
+          color="actionText"
+          backgroundColor={disc}
+        />
         <View style={styles.texts}>
           {info && (
             <ConnectedText
@@ -118,7 +129,7 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.tinted },
   compactCard: { gap: spacing.sm, padding: spacing.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
+  tallSummary: { alignItems: 'flex-start' },
   texts: { flex: 1, gap: spacing.sm },
   lines: { gap: 1 },
 });

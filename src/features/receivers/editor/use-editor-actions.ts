@@ -99,8 +99,11 @@ export function useEditorActions(form: ReceiverForm, storedId: string | null): E
     onSuccess(result) {
       playImpactHaptic();
       const problem = describeTestProblem(result);
-      if (problem)
-        showToast(translate('receiverEditor.savedWithProblem', { problem: problem.title }));
+      if (!problem) return;
+      showToast(
+        translate('receiverEditor.savedWithProblem', { problem: problem.title }),
+        'alert-circle',
+      );
     },
     onError: (error) => manager.log.write('receiver', 'Saving the receiver failed', error),
   });

@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { Icon } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
+import { IconDisc } from '@/components/icon-disc';
 import { StatusDot } from '@/components/status-dot';
 import { Touchable } from '@/components/touchable';
 import { translate } from '@/locales/translate';
 import { fixedColors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/theme-provider';
 import { createThemedStyles } from '@/theme/themed-styles';
 
 import { describeReceiverError } from '../describe-receiver-error';
@@ -37,6 +38,7 @@ function useStatusCheck(receiverId: string): boolean {
 
 export function ReceiverCard({ receiver, onPress, onOpenMenu }: ReceiverCardProps): ReactNode {
   const styles = useStyles();
+  const { colors } = useTheme();
   const { id, name, isActive, lastStatus } = receiver;
   const isChecking = useStatusCheck(id);
   const failure = useReceiverFailure(id);
@@ -59,17 +61,15 @@ export function ReceiverCard({ receiver, onPress, onOpenMenu }: ReceiverCardProp
         onLongPress={onOpenMenu}
         style={styles.target}
       >
-        <View style={[styles.disc, isActive && styles.activeDisc]}>
-          <Icon
-            name={isActive ? 'checkmark' : 'tv-outline'}
-            size={isActive ? 26 : 21}
-            color={isActive ? 'actionText' : 'textSecondary'}
-          />
-        </View>
+        <IconDisc
+          icon={isActive ? 'checkmark' : 'tv-outline'}
+          size={DISC_SIZE}
+          iconSize={isActive ? 26 : 21}
+          color={isActive ? 'actionText' : 'textSecondary'}
+          backgroundColor={isActive ? colors.actionFill : colors.surfaceHigh}
+        />
         <View style={styles.texts}>
-          <AppText variant="headingSmall" numberOfLines={2}>
-            {name}
-          </AppText>
+          <AppText variant="headingSmall">{name}</AppText>
           <AppText variant="detailText" color="textSecondary" numberOfLines={1}>
             {host}
           </AppText>
@@ -81,9 +81,14 @@ export function ReceiverCard({ receiver, onPress, onOpenMenu }: ReceiverCardProp
               weight="600"
               style={styles.statusText}
             >
-              {cause ? `${status.label} · ${cause}` : status.label}
+              {status.label}
             </AppText>
           </View>
+          {cause && (
+            <AppText variant="detailText" color="textSecondary">
+              {cause}
+            </AppText>
+          )}
         </View>
       </Touchable>
       <IconButton
@@ -116,15 +121,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: 14,
     paddingVertical: spacing.md,
   },
-  disc: {
-    width: DISC_SIZE,
-    height: DISC_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.round,
-    backgroundColor: colors.surfaceHigh,
-  },
-  activeDisc: { backgroundColor: colors.actionFill },
   texts: { flex: 1, gap: 2 },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   statusText: { flexShrink: 1 },

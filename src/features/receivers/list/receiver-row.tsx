@@ -13,14 +13,20 @@ import { useReceiverManager } from '../use-receivers';
 import { ReceiverCard } from './receiver-card';
 import { SwipeActions } from './swipe-actions';
 
-export function ReceiverRow({ receiver }: { receiver: Receiver }): ReactNode {
+interface ReceiverRowProps {
+  receiver: Receiver;
+  /** Only the row that was touched last keeps its swipe actions revealed. */
+  isLastTouched: boolean;
+}
+
+export function ReceiverRow({ receiver, isLastTouched }: ReceiverRowProps): ReactNode {
   const { activateReceiver, deleteReceiver, log } = useReceiverManager();
   const showToast = useToast();
   const [openSheet, setOpenSheet] = useState<'menu' | 'delete' | null>(null);
 
   function reportFailure(error: unknown): void {
     log.write('receiver', 'Changing the receiver list failed', error);
-    showToast(translate('common.saveFailed'), 'alert-circle-outline');
+    showToast(translate('common.saveFailed'), 'alert-circle');
   }
 
   const options: SheetOption[] = [
@@ -41,7 +47,7 @@ export function ReceiverRow({ receiver }: { receiver: Receiver }): ReactNode {
 
   return (
     <>
-      <SwipeActions options={options}>
+      <SwipeActions options={options} canStayOpen={isLastTouched}>
         <ReceiverCard
           receiver={receiver}
           onPress={() => {

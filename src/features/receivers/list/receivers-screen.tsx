@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { ContentColumn } from '@/components/content-column';
 import { IconButton } from '@/components/icon-button';
-import { Screen } from '@/components/screen';
+import { ALL_EDGES, Screen } from '@/components/screen';
 import { StackHeader } from '@/components/stack-header';
 import { translate } from '@/locales/translate';
 import { spacing } from '@/theme/metrics';
@@ -15,9 +15,10 @@ import { ReceiverRow } from './receiver-row';
 
 export function ReceiversScreen({ emptyContent }: { emptyContent: ReactNode }): ReactNode {
   const receivers = useReceivers();
+  const [lastTouchedId, setLastTouchedId] = useState<string>();
 
   return (
-    <Screen edges={['top', 'right', 'bottom', 'left']}>
+    <Screen edges={ALL_EDGES}>
       <StackHeader
         title={translate('receivers.title')}
         trailing={
@@ -36,7 +37,9 @@ export function ReceiversScreen({ emptyContent }: { emptyContent: ReactNode }): 
         <ScrollView>
           <ContentColumn style={styles.list}>
             {receivers.map((receiver) => (
-              <ReceiverRow key={receiver.id} receiver={receiver} />
+              <View key={receiver.id} onTouchStart={() => setLastTouchedId(receiver.id)}>
+                <ReceiverRow receiver={receiver} isLastTouched={receiver.id === lastTouchedId} />
+              </View>
             ))}
             <AppText variant="detailText" color="textTertiary" align="center" style={styles.hint}>
               {translate('receivers.listHint')}

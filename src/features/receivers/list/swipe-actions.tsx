@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -11,14 +11,21 @@ import { createThemedStyles } from '@/theme/themed-styles';
 
 interface SwipeActionsProps {
   options: SheetOption[];
+  /** Hides the revealed options when it turns false. */
+  canStayOpen: boolean;
   children: ReactNode;
 }
 
 /** Reveals `options` behind a card. Screen readers reach the same options in the card's menu. */
-export function SwipeActions({ options, children }: SwipeActionsProps): ReactNode {
+export function SwipeActions({ options, canStayOpen, children }: SwipeActionsProps): ReactNode {
   const styles = useStyles();
+  const swipeableRef = useRef<SwipeableMethods>(null);
 
-  const renderActions = (swipeable: SwipeableMethods): ReactNode => (
+  useEffect(() => {
+    if (!canStayOpen) swipeableRef.current?.close();
+  }, [canStayOpen]);
+
+  const renderActions = (): ReactNode => (
     <View aria-hidden style={styles.actions}>
       {options.map(({ key, label, icon, isDestructive, onPress }) => {
         const color = isDestructive ? 'actionText' : 'textPrimary';
@@ -27,7 +34,7 @@ export function SwipeActions({ options, children }: SwipeActionsProps): ReactNod
             key={key}
             aria-label={label}
             onPress={() => {
-              swipeable.close();
+              swipeableRef.current?.close();
               onPress();
             }}
             style={[styles.action, isDestructive && styles.destructiveAction]}
@@ -43,10 +50,7 @@ export function SwipeActions({ options, children }: SwipeActionsProps): ReactNod
   );
 
   return (
-    <Swipeable
-      overshootRight={false}
-      renderRightActions={(_progress, _translation, swipeable) => renderActions(swipeable)}
-    >
+    <Swipeable ref={swipeableRef} overshootRight={false} renderRightActions={renderActions}>
       {children}
     </Swipeable>
   );
