@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '@/components/app-icon';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
+import { IconDisc } from '@/components/icon-disc';
 import { ProgressBar } from '@/components/progress-bar';
 import { TintGradient } from '@/components/tint-gradient';
 import { fixedColors } from '@/theme/colors';
@@ -37,9 +38,7 @@ function RecordingCard({ preview }: { preview: PaywallPreview }): ReactElement {
     <TintGradient tint={getChannelTint(preview.channelName)} style={styles.card}>
       <View style={styles.cardHeader}>
         <View style={styles.logo}>{preview.logo}</View>
-        <View style={styles.downloadDisc}>
-          <Icon name="arrow-down" size={19} />
-        </View>
+        <IconDisc icon="arrow-down" size={36} backgroundColor={fixedColors.translucentFill} />
       </View>
       <View>
         <AppText variant="headingSmall" numberOfLines={2} style={styles.title}>
@@ -78,14 +77,6 @@ const styles = StyleSheet.create({
   },
   cardHeader: { flexDirection: 'row', justifyContent: 'space-between' },
   logo: { width: 72, height: 38 },
-  downloadDisc: {
-    width: 36,
-    height: 36,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.round,
-    backgroundColor: fixedColors.translucentFill,
-  },
   title: { fontSize: 18, lineHeight: 23 },
   progress: { marginTop: 10 },
 });

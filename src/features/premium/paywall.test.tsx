@@ -7,6 +7,7 @@ import { BillingError } from '@/services/billing';
 import { setAppState } from '../../../tests/support/app-state';
 import { advanceClock } from '../../../tests/support/clock';
 import { flushPromises } from '../../../tests/support/platform';
+import { setWindowSize } from '../../../tests/support/player';
 import { pressByRole } from '../../../tests/support/press';
 import { createTestApp } from '../../../tests/support/test-app';
 import { useRequirePremium } from './use-require-premium';
@@ -63,11 +64,22 @@ describe('a gated action', () => {
   });
 
   it('opens the Paywall with the recording and the price', async () => {
+    await setWindowSize('phone');
+
     await requestDownload();
 
     expect(await screen.findByText('€4.99')).toBeOnTheScreen();
     expect(screen.getByText('The Salt Road')).toBeOnTheScreen();
     expect(action).not.toHaveBeenCalled();
+  });
+
+  it('shows the benefits instead of the recording in a short window', async () => {
+    await setWindowSize('landscapePhone');
+
+    await requestDownload();
+
+    expect(await screen.findByText('Watch offline')).toBeOnTheScreen();
+    expect(screen.queryByText('The Salt Road')).toBeNull();
   });
 
   it('opens the Paywall when premium lapsed after the launch', async () => {

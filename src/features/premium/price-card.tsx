@@ -54,8 +54,12 @@ const useStyles = createThemedStyles((colors) => ({
   card: {
     minHeight: 68,
     flexDirection: 'row',
+    // With large text the price moves below the name.
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderWidth: 1.5,
@@ -64,6 +68,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceLow,
   },
   availableCard: { borderColor: colors.actionFill },
-  texts: { flex: 1 },
-  retry: { maxWidth: '45%', paddingHorizontal: 0 },
+  texts: { maxWidth: '100%' },
+  retry: { paddingHorizontal: 0 },
 }));

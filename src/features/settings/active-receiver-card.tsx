@@ -4,25 +4,29 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
+import { IconDisc } from '@/components/icon-disc';
 import { StatusDot } from '@/components/status-dot';
 import { TintGradient } from '@/components/tint-gradient';
 import { Touchable } from '@/components/touchable';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { describeReceiverStatus } from '@/features/receivers/describe-receiver-status';
 import { getAddress } from '@/features/receivers/receiver';
 import { useActiveReceiver, useReceiverLocation } from '@/features/receivers/use-receivers';
+import { joinDetails } from '@/locales/join-details';
 import { translate } from '@/locales/translate';
 import { darkColors, fixedColors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
 import { channelTints } from '@/theme/tints';
 
 export function ActiveReceiverCard(): ReactElement {
+  const isLargeText = useIsLargeText();
   const receiver = useActiveReceiver();
   const location = useReceiverLocation(receiver?.id ?? null);
   const status = receiver && describeReceiverStatus(receiver.lastStatus, location);
   const title = receiver?.name ?? translate('settings.addReceiver');
   const detail =
     receiver && status
-      ? `${status.label} · ${getAddress(receiver, location).host}`
+      ? joinDetails(status.label, getAddress(receiver, location).host)
       : translate('settings.noReceiver');
 
   return (
@@ -36,9 +40,11 @@ export function ActiveReceiverCard(): ReactElement {
         direction="horizontal"
         style={styles.card}
       >
-        <View style={styles.disc}>
-          <Icon name={receiver ? 'tv-outline' : 'add'} size={24} />
-        </View>
+        <IconDisc
+          icon={receiver ? 'tv-outline' : 'add'}
+          size={48}
+          backgroundColor={fixedColors.translucentFill}
+        />
         <View style={styles.texts}>
           <AppText variant="headingSmall" numberOfLines={2}>
             {title}
@@ -56,8 +62,8 @@ export function ActiveReceiverCard(): ReactElement {
           </View>
         </View>
         <View style={styles.inline}>
-          {receiver && (
-            <AppText color="textSecondary" maxFontSizeMultiplier={1.2} style={styles.linkLabel}>
+          {receiver && !isLargeText && (
+            <AppText color="textSecondary" style={styles.linkLabel}>
               {translate('settings.receivers')}
             </AppText>
           )}
@@ -76,14 +82,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: spacing.lg,
     borderRadius: radii.tinted,
-  },
-  disc: {
-    width: 48,
-    height: 48,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.round,
-    backgroundColor: fixedColors.translucentFill,
   },
   texts: { flex: 1, gap: 2 },
   inline: { flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -101,7 +101,7 @@ describe('preferences', () => {
     setLocale({ language: 'de', languageTag: 'de-DE' });
     await launchSettings();
 
-    await press('button', 'Tonsprache, Automatisch');
+    await press('button', 'Audiosprache, Automatisch');
 
     expect(screen.getByRole('radio', { name: 'Französisch' })).toBeOnTheScreen();
   });

@@ -8,9 +8,10 @@ export const downloads: typeof english = {
   inProgress: 'Ausstehend',
   downloaded: 'Geladen',
   emptyTitle: 'Noch keine Downloads',
-  emptyMessage: 'Lade eine Aufnahme herunter und sieh sie überall, auch ohne Netz.',
-  browseMovies: 'Aufnahmen ansehen',
+  emptyMessage: 'Lade eine Aufnahme herunter und sieh sie dir überall an, auch ohne Netz.',
+  browseMovies: 'Zu den Aufnahmen',
   loadFailed: 'Deine Downloads konnten nicht gelesen werden',
+  loadFailedMessage: 'Es wurde nichts gelöscht. Passiert es wieder, starte Sidetuner neu.',
   states: {
     queued: 'Wartet',
     downloading: 'Wird geladen',
@@ -22,8 +23,8 @@ export const downloads: typeof english = {
     noNetwork: 'Wartet auf ein Netz',
     noWifi: 'Wartet auf WLAN',
     unreachable: 'Wartet auf den Receiver',
-    stillRecording: 'Startet nach dem Ende der Aufnahme',
-    sourceChanged: 'Aufnahme geändert, beginnt neu',
+    stillRecording: 'Wartet auf Aufnahmeende',
+    sourceChanged: 'Datei geändert, lädt neu',
   },
   amount: '%{received} von %{total}',
   percent: '%{percent} %',
@@ -62,7 +63,7 @@ export const downloads: typeof english = {
       detail: 'Deine anderen Downloads bleiben erhalten. Schaffe Platz und versuche es erneut.',
     },
     fileMissing: {
-      title: 'Nicht auf dem Receiver gefunden',
+      title: 'Fehlt auf dem Receiver',
       detail: 'Die Aufnahme wurde verschoben oder gelöscht, oder ihre Festplatte fehlt.',
     },
     invalidFile: {
@@ -79,7 +80,7 @@ export const downloads: typeof english = {
     },
     filesLost: {
       title: 'Nicht mehr auf diesem Gerät',
-      detail: 'Backups enthalten keine Downloads. Versuche es erneut, um sie neu zu laden.',
+      detail: 'Backups enthalten keine Downloads. Lade die Aufnahme noch einmal herunter.',
     },
     unknown: {
       title: 'Download fehlgeschlagen',

@@ -6,13 +6,13 @@ export const premium: typeof english = {
   benefits: {
     download: { title: 'Jede Aufnahme laden', detail: 'Direkt vom Receiver, in voller Qualität' },
     offline: { title: 'Offline ansehen', detail: 'Im Zug, im Flugzeug, im Urlaub' },
-    keep: { title: 'Bleibt bei dir', detail: 'Downloads laufen auch ohne Premium' },
+    keep: { title: 'Bleibt dir erhalten', detail: 'Downloads laufen auch ohne Premium' },
   },
   productName: 'Sidetuner Premium',
   offlineDownloads: 'Offline-Downloads',
   loadingPrice: 'Preis wird geladen',
   buy: 'Kaufen',
-  restore: 'Wiederherstellen',
+  restore: 'Kauf wiederherstellen',
   outcomes: {
     granted: 'Premium ist aktiv',
     notFound: 'Kein Kauf gefunden',

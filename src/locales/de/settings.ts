@@ -13,7 +13,7 @@ export const settings: typeof english = {
     audioLanguage: 'Audiosprache',
     automatic: 'Automatisch',
     instantZapping: 'Sofort umschalten',
-    instantZappingDetail: 'Lädt zu Hause den nächsten Sender vor',
+    instantZappingDetail: 'Lädt den nächsten Sender vor, wenn du zu Hause bist',
   },
   quality: { title: 'Bildqualität', home: 'Zu Hause', away: 'Unterwegs und mobil' },
   downloads: {

@@ -9,6 +9,7 @@ export const downloads = {
   emptyMessage: 'Download a recording to watch it anywhere, even without a network.',
   browseMovies: 'Browse movies',
   loadFailed: 'Your downloads could not be read',
+  loadFailedMessage: 'Nothing was deleted. If it keeps happening, restart Sidetuner.',
   states: {
     queued: 'Waiting',
     downloading: 'Downloading',

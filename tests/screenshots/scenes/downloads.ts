@@ -1,5 +1,6 @@
 import type { NetworkType } from '@/services/network';
 
+import { createRecording } from '../../../dev/receiver/recordings/recording';
 import { addReceiver } from '../../e2e/support/add-receiver';
 import { getDownloadButton, openTab, requestDownload } from '../../e2e/support/download-steps';
 import { getCard } from '../../e2e/support/player-steps';
@@ -11,6 +12,7 @@ const FAILED = 'Alpine Cup: Downhill';
 const PAUSED = 'Street Pantry';
 const RUNNING = 'The Salt Road';
 const WAITING = 'The Harbour Inspector';
+const LONG_TITLE = 'Donaudampfschifffahrt: A Winter on the River from Passau to the Sea';
 const GROWTH_INTERVAL_MS = 100;
 
 async function setNetworkType(app: PreviewApp, networkType: NetworkType): Promise<void> {
@@ -135,6 +137,24 @@ const listScene: Scene = {
   },
 };
 
+const longTitleScene: Scene = {
+  name: 'downloads-long-title',
+  receiver: { recordings: [createRecording({ path: `/media/hdd/movie/${LONG_TITLE}.ts` })] },
+  async run(app, capture) {
+    await addReceiver(app);
+    await openTab(app, 'movies');
+    await requestDownload(app, LONG_TITLE);
+    await app.page.getByText('€4.99').waitFor();
+    await capture('paywall');
+
+    await app.getControl('button', 'premium.buy').click();
+    await openTab(app, 'downloads');
+    await getDownloadButton(app, 'menu', LONG_TITLE).click();
+    await waitForToastToHide(app);
+    await capture('menu');
+  },
+};
+
 /** Holds the listing of the downloads directory until `failListing()` rejects it. */
 const HOLD_LISTING_SCRIPT = `
   const listing = new Promise((_resolve, reject) => (window.failListing = reject));
@@ -155,4 +175,4 @@ const loadScene: Scene = {
   },
 };
 
-export const scenes = [loadScene, requestScene, listScene];
+export const scenes = [loadScene, requestScene, listScene, longTitleScene];

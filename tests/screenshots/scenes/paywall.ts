@@ -39,9 +39,19 @@ const paywallScene: Scene = {
     await capture('purchase-failed');
 
     await setBillingMode(app, 'succeed');
+    await app.getControl('button', 'premium.restore').last().click();
+    await app.page.getByText(app.translate('premium.outcomes.notFound')).waitFor();
+    await capture('no-purchase');
+
     await app.getControl('button', 'premium.buy').click();
     await app.page.getByText(app.translate('settings.premium.active'), { exact: true }).waitFor();
     await capture('active-in-settings');
+
+    await setBillingMode(app, 'timeout');
+    await app.open('/settings');
+    const checkedText = app.translate('settings.premium.checkedAt', { time: '' });
+    await app.page.getByText(checkedText).scrollIntoViewIfNeeded();
+    await capture('cached-in-settings');
   },
 };
 

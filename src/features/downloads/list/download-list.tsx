@@ -8,6 +8,7 @@ import { translate } from '@/locales/translate';
 import type { Download } from '../download';
 import { DownloadCard } from './download-card';
 import { DownloadSheets } from './download-sheets';
+import { StorageBar } from './storage-bar';
 import { useDownloadActions } from './use-download-actions';
 
 type GroupName = 'inProgress' | 'downloaded';
@@ -41,6 +42,7 @@ export function DownloadList({ downloads }: { downloads: readonly Download[] }):
         getItemType={(row) => typeof row}
         isFullWidth={isGroupName}
         bottomPadding={bottomPadding}
+        ListHeaderComponent={<StorageBar />}
         renderItem={({ item }) =>
           isGroupName(item) ? (
             <GroupHeader title={translate(`downloads.${item}`)} />

@@ -2,19 +2,17 @@ import { useQuery } from '@tanstack/react-query';
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
-import { ActionButton } from '@/components/action-button';
 import { Screen } from '@/components/screen';
 import { SkeletonCards } from '@/components/skeleton-cards';
 import { StatusPanel } from '@/components/status-panel';
 import { TabHeader } from '@/components/tab-header';
 import { PlayerPaneLayout } from '@/features/now-playing/player-pane-layout';
-import { usePlayerActions } from '@/features/now-playing/use-player-actions';
 import { translate } from '@/locales/translate';
 import { useServices } from '@/services/services-context';
 
 import { useDownloads, useDownloadsContext } from '../use-downloads';
 import { DownloadList } from './download-list';
-import { StorageBar } from './storage-bar';
+import { LocalFilesButton } from './local-files-button';
 
 /** What the tab shows while it has no downloads. */
 function DownloadsPlaceholder(): ReactElement {
@@ -30,6 +28,7 @@ function DownloadsPlaceholder(): ReactElement {
       <StatusPanel
         icon="alert-circle-outline"
         title={translate('downloads.loadFailed')}
+        message={translate('downloads.loadFailedMessage')}
         action={{ label: translate('common.retry'), onPress: () => void refetch() }}
       />
     );
@@ -49,7 +48,6 @@ function DownloadsPlaceholder(): ReactElement {
 
 export function DownloadsScreen(): ReactElement {
   const { display } = useServices();
-  const { pickLocalFile } = usePlayerActions();
   const downloads = useDownloads();
   const isInView = useIsFocused();
   const keepsAwake = isInView && downloads.some(({ state }) => state === 'downloading');
@@ -61,22 +59,9 @@ export function DownloadsScreen(): ReactElement {
     <PlayerPaneLayout>
       <Screen>
         <TabHeader title={translate('downloads.title')}>
-          <ActionButton
-            variant="outlined"
-            icon="folder-open-outline"
-            label={translate('downloads.localFiles')}
-            onPress={() => void pickLocalFile()}
-            isCompact
-          />
+          <LocalFilesButton />
         </TabHeader>
-        {downloads.length === 0 ? (
-          <DownloadsPlaceholder />
-        ) : (
-          <>
-            <StorageBar isInView={isInView} />
-            <DownloadList downloads={downloads} />
-          </>
-        )}
+        {downloads.length === 0 ? <DownloadsPlaceholder /> : <DownloadList downloads={downloads} />}
       </Screen>
     </PlayerPaneLayout>
   );

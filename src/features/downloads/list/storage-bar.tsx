@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +16,8 @@ import { useDownloads, useDownloadsContext } from '../use-downloads';
 const REFRESH_INTERVAL_MS = 3000;
 
 /** Polls instead of following the progress, which rerenders only its own row. */
-export function StorageBar({ isInView }: { isInView: boolean }): ReactElement {
+export function StorageBar(): ReactElement {
+  const isInView = useIsFocused();
   const { downloadStorage } = useServices();
   const { queue } = useDownloadsContext();
   const settledBytes = sumBytes(useDownloads().map(({ receivedBytes }) => receivedBytes));
@@ -57,7 +59,7 @@ export function StorageBar({ isInView }: { isInView: boolean }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: 6, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  container: { gap: 6, paddingHorizontal: spacing.xs, paddingBottom: spacing.md },
   labels: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Share, StyleSheet } from 'react-native';
 
 import { ContentColumn } from '@/components/content-column';
-import { LinkButton } from '@/components/link-button';
-import { Screen } from '@/components/screen';
+import { IconButton } from '@/components/icon-button';
+import { ALL_EDGES, Screen } from '@/components/screen';
 import { StackHeader } from '@/components/stack-header';
 import { StatusPanel } from '@/components/status-panel';
 import { useToast } from '@/components/toast';
@@ -33,12 +33,18 @@ export function DiagnosticsScreen(): ReactElement {
   };
 
   return (
-    <Screen edges={entries.length > 0 ? undefined : ['top', 'right', 'bottom', 'left']}>
+    <Screen edges={entries.length > 0 ? undefined : ALL_EDGES}>
       <StackHeader
         title={translate('settings.log.title')}
         trailing={
           entries.length > 0 && (
-            <LinkButton label={translate('settings.log.share')} onPress={shareReport} />
+            <IconButton
+              variant="plain"
+              icon="share-outline"
+              iconSize={24}
+              label={translate('settings.log.share')}
+              onPress={shareReport}
+            />
           )
         }
       />
