@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { MediaCard } from '@/components/media-card';
 import { ProgressBar } from '@/components/progress-bar';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import type { Channel, EpgEvent } from '@/enigma2/types';
 import { useIsChannelPlaying } from '@/features/now-playing/use-now-playing';
 import { formatTime } from '@/locales/format-date';
@@ -14,10 +15,6 @@ import { spacing } from '@/theme/metrics';
 import { ChannelLogo } from './channel-logo';
 import { ChannelStatusLabel, describeChannelStatus, type ChannelStatus } from './channel-status';
 import { getEventProgress, getRemainingSec, getSchedule } from './event-timing';
-
-// The status wraps to its own line when it would leave the name less than this.
-const MIN_NAME_WIDTH = 64;
-const LARGE_FONT_SCALE = 1.3;
 
 interface ChannelCardProps {
   receiverId: string;
@@ -47,7 +44,7 @@ export function ChannelCard({
   isOffline,
   onPress,
 }: ChannelCardProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const isPlaying = useIsChannelPlaying(receiverId, channel.serviceKey);
   const status = getStatus(channel, isPlaying, isTunerBusy && !isOffline);
   const isDimmed = isOffline || status === 'tunerBusy' || status === 'unsupported';
@@ -56,6 +53,7 @@ export function ChannelCard({
   const timeLeft = now && !isOffline ? formatMinutesLeft(getRemainingSec(now, nowMs)) : null;
   const primaryColor = isDimmed ? 'textTertiary' : 'textPrimary';
   const nameVariant = now ? 'detailText' : 'headingSmall';
+  const statusLabel = <ChannelStatusLabel status={status} timeLeft={timeLeft} />;
 
   const labelParts = [
     channel.name,
@@ -72,32 +70,31 @@ export function ChannelCard({
       isHighlighted={isPlaying}
       onPress={onPress}
     >
-      <View style={styles.line}>
-        {channelNumber !== null && (
-          <AppText variant={nameVariant} weight="700" color={now ? primaryColor : 'textTertiary'}>
-            {channelNumber}
+      <View style={styles.statusLine}>
+        <View style={styles.nameLine}>
+          {channelNumber !== null && (
+            <AppText variant={nameVariant} weight="700" color={now ? primaryColor : 'textTertiary'}>
+              {channelNumber}
+            </AppText>
+          )}
+          <AppText
+            variant={nameVariant}
+            weight={now ? '500' : '700'}
+            color={now && !isDimmed ? 'textSecondary' : primaryColor}
+            numberOfLines={(now ? 1 : 2) + (isLargeText ? 1 : 0)}
+            style={styles.name}
+          >
+            {channel.name}
           </AppText>
-        )}
-        <AppText
-          variant={nameVariant}
-          weight={now ? '500' : '700'}
-          color={now && !isDimmed ? 'textSecondary' : primaryColor}
-          numberOfLines={now ? 1 : 2}
-          style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
-        >
-          {channel.name}
-        </AppText>
-        <ChannelStatusLabel status={status} timeLeft={timeLeft} />
+        </View>
+        {!isLargeText && statusLabel}
       </View>
       {now && (
-        <AppText
-          variant="headingSmall"
-          color={primaryColor}
-          numberOfLines={fontScale > LARGE_FONT_SCALE ? 2 : 1}
-        >
+        <AppText variant="headingSmall" color={primaryColor} numberOfLines={isLargeText ? 3 : 1}>
           {now.title}
         </AppText>
       )}
+      {isLargeText && <View style={styles.statusLine}>{statusLabel}</View>}
       {now && !isOffline && (
         <ProgressBar
           progress={getEventProgress(now, nowMs)}
@@ -125,8 +122,9 @@ export function ChannelCard({
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  name: { flexGrow: 1, flexShrink: 1 },
+  statusLine: { flexDirection: 'row', alignItems: 'center', columnGap: 6 },
+  nameLine: { flex: 1, flexDirection: 'row', columnGap: 6 },
+  name: { flex: 1 },
   nextLine: { flexDirection: 'row', columnGap: 6, marginTop: spacing.xs },
   nextTitle: { flex: 1 },
   progress: { marginTop: spacing.xs, marginBottom: 1 },

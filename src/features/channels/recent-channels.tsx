@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { CardStrip } from '@/components/card-strip';
 import { GroupHeader } from '@/components/group-header';
 import { MEDIA_CARD_TILE_WIDTH } from '@/components/media-card';
 import { Touchable } from '@/components/touchable';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import type { BouquetKind } from '@/enigma2/types';
 import { useIsReceiverOffline } from '@/features/receivers/use-receivers';
 import { translate } from '@/locales/translate';
 import { radii, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/themed-styles';
 
 import type { BouquetChannel } from './bouquet-channel';
 import { ChannelLogo } from './channel-logo';
@@ -26,6 +28,8 @@ export function RecentChannels({
   kind,
   onChannelPress,
 }: RecentChannelsProps): ReactElement | null {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const entries = useRecentlyWatched(receiverId, kind);
   const isOffline = useIsReceiverOffline(receiverId);
   if (entries.length === 0) return null;
@@ -39,7 +43,7 @@ export function RecentChannels({
             key={entry.channel.serviceKey}
             aria-label={translate('channels.playAgain', { name: entry.channel.name })}
             onPress={() => onChannelPress(entry)}
-            style={styles.tile}
+            style={[styles.tile, isLargeText && styles.wideTile]}
           >
             <ChannelLogo
               receiverId={receiverId}
@@ -53,13 +57,21 @@ export function RecentChannels({
           </Touchable>
         ))}
       </CardStrip>
+      <View style={styles.divider} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   section: { paddingBottom: spacing.md },
   header: { paddingTop: 0 },
   tile: { width: MEDIA_CARD_TILE_WIDTH, gap: spacing.xs },
+  wideTile: { width: 160 },
   logo: { height: 58, borderRadius: radii.card },
-});
+  divider: {
+    height: 1,
+    marginTop: spacing.sm,
+    marginHorizontal: spacing.xs,
+    backgroundColor: colors.separatorLine,
+  },
+}));

@@ -27,7 +27,7 @@ export function Breadcrumb({ ancestors, current, onAncestorPress }: BreadcrumbPr
         </Fragment>
       ))}
       <View style={styles.crumb}>
-        <AppText role="heading" variant="headingMedium" numberOfLines={1}>
+        <AppText role="heading" variant="headingMedium" numberOfLines={2}>
           {current.name}
         </AppText>
       </View>
@@ -49,5 +49,6 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
+    paddingVertical: spacing.sm,
   },
 });

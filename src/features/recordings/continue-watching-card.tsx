@@ -6,6 +6,7 @@ import { Icon } from '@/components/icon';
 import { ProgressBar } from '@/components/progress-bar';
 import { TintGradient } from '@/components/tint-gradient';
 import { Touchable } from '@/components/touchable';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import type { Recording } from '@/enigma2/types';
 import { ChannelNameLogo } from '@/features/channels/channel-logo';
 import { formatMinutesLeft } from '@/locales/format-duration';
@@ -16,6 +17,7 @@ import { fixedColors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
 import { getChannelTint } from '@/theme/tints';
 
+import { getLogoName } from './describe-recording';
 import { usePlayRecording } from './use-play-recording';
 
 interface ContinueWatchingCardProps {
@@ -30,7 +32,9 @@ export function ContinueWatchingCard({
   position: { positionMs, durationMs },
 }: ContinueWatchingCardProps): ReactElement {
   const playRecording = usePlayRecording(receiverId, recording);
-  const logoName = recording.channelName ?? recording.title;
+  const isLargeText = useIsLargeText();
+  const lineCount = isLargeText ? 2 : 1;
+  const logoName = getLogoName(recording);
   const hasDuration = durationMs > 0;
   const timeLeft = hasDuration ? formatMinutesLeft((durationMs - positionMs) / 1000) : null;
 
@@ -42,17 +46,25 @@ export function ContinueWatchingCard({
       )}
       onPress={() => playRecording('resume')}
     >
-      <TintGradient tint={getChannelTint(logoName)} style={styles.card}>
+      <TintGradient
+        tint={getChannelTint(logoName)}
+        style={[styles.card, isLargeText && styles.wideCard]}
+      >
         <View style={styles.topLine}>
           <ChannelNameLogo receiverId={receiverId} name={logoName} isBare style={styles.logo} />
           <View style={styles.playDisc}>
             <Icon name="play" size={16} />
           </View>
         </View>
-        <AppText variant="headingMedium" numberOfLines={1}>
+        <AppText variant="headingMedium" numberOfLines={lineCount}>
           {recording.title}
         </AppText>
-        <AppText variant="detailText" color="textSecondary" numberOfLines={1}>
+        <AppText
+          variant="detailText"
+          color="textSecondary"
+          numberOfLines={lineCount}
+          style={styles.detail}
+        >
           {joinDetails(timeLeft, recording.channelName)}
         </AppText>
         {hasDuration && (
@@ -65,8 +77,9 @@ export function ContinueWatchingCard({
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, width: 232, minHeight: 144, padding: 14, borderRadius: radii.tinted },
+  wideCard: { width: 300 },
   topLine: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-between' },
-  logo: { width: 84, height: 48, marginTop: -spacing.sm, marginLeft: -spacing.xs },
+  logo: { width: 76, height: 44, marginTop: -spacing.xs, marginLeft: -spacing.xs },
   playDisc: {
     width: 36,
     height: 36,
@@ -76,5 +89,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: fixedColors.translucentFill,
   },
+  detail: { marginTop: 2 },
   progress: { marginTop: 10 },
 });

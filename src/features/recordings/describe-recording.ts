@@ -5,15 +5,28 @@ import { formatSize } from '@/locales/format-size';
 import { joinDetails } from '@/locales/join-details';
 import { translate } from '@/locales/translate';
 
+/** Keeps a number on the same line as its unit. */
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 export function describeChannelAndDuration({ channelName, durationSec }: Recording): string {
-  return joinDetails(channelName, durationSec === null ? null : formatDuration(durationSec));
+  return joinDetails(
+    channelName,
+    durationSec === null ? null : preventLineBreaks(formatDuration(durationSec)),
+  );
 }
 
 export function describeDayAndSize({ startedAtMs, sizeBytes }: Recording, nowMs: number): string {
   return joinDetails(
     startedAtMs === null ? null : formatDay(startedAtMs, nowMs),
-    sizeBytes === null ? null : formatSize(sizeBytes),
+    sizeBytes === null ? null : preventLineBreaks(formatSize(sizeBytes)),
   );
+}
+
+/** The name that selects the logo and the tint. */
+export function getLogoName({ channelName, title }: Recording): string {
+  return channelName ?? title;
 }
 
 export function describeLocation({ name }: RecordingDirectory): string {

@@ -5,18 +5,22 @@ import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/icon-button';
 import { MediaCard } from '@/components/media-card';
 import { ProgressBar } from '@/components/progress-bar';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { getRecordingKey } from '@/enigma2/recording-paths';
 import type { Recording } from '@/enigma2/types';
 import { ChannelNameLogo } from '@/features/channels/channel-logo';
+import { ChannelStatusLabel, describeChannelStatus } from '@/features/channels/channel-status';
 import { getDownloadLabel } from '@/features/downloads/describe-download';
 import { DownloadMark } from '@/features/downloads/download-mark';
 import { useDownload } from '@/features/downloads/use-downloads';
+import { getItemKey } from '@/features/now-playing/player-item';
 import { useSavedPositions } from '@/features/now-playing/saved-positions';
+import { useNowPlaying } from '@/features/now-playing/use-now-playing';
 import { translate } from '@/locales/translate';
 import type { SavedPosition } from '@/playback/playback-state';
 import { spacing } from '@/theme/metrics';
 
-import { describeChannelAndDuration, describeDayAndSize } from './describe-recording';
+import { describeChannelAndDuration, describeDayAndSize, getLogoName } from './describe-recording';
 import { RecordingMenu } from './recording-menu';
 import { usePlayRecording } from './use-play-recording';
 
@@ -40,6 +44,8 @@ export function RecordingCard({
   isOffline,
 }: RecordingCardProps): ReactElement {
   const recordingKey = getRecordingKey(receiverId, recording.filePath);
+  const isLargeText = useIsLargeText();
+  const isPlaying = useNowPlaying(({ item }) => item !== null && getItemKey(item) === recordingKey);
   const download = useDownload(recordingKey);
   const watchedPercent = getWatchedPercent(recording, useSavedPositions().get(recordingKey));
   const playRecording = usePlayRecording(receiverId, recording);
@@ -53,6 +59,7 @@ export function RecordingCard({
     recording.title,
     channelAndDuration,
     dayAndSize,
+    isPlaying && describeChannelStatus('playing'),
     download && getDownloadLabel(download),
     watchedPercent > 0 && translate('recordings.watched', { percent: watchedPercent }),
   ];
@@ -61,12 +68,13 @@ export function RecordingCard({
     <>
       <MediaCard
         label={labelParts.filter(Boolean).join(', ')}
+        isHighlighted={isPlaying}
         onPress={() => playRecording()}
         onLongPress={() => setMenuRecording(recording)}
         leading={
           <ChannelNameLogo
             receiverId={receiverId}
-            name={recording.channelName ?? recording.title}
+            name={getLogoName(recording)}
             isDimmed={isDimmed}
           />
         }
@@ -84,7 +92,7 @@ export function RecordingCard({
         <AppText
           variant="headingSmall"
           color={isDimmed ? 'textTertiary' : 'textPrimary'}
-          numberOfLines={2}
+          numberOfLines={isLargeText ? 4 : 2}
         >
           {recording.title}
         </AppText>
@@ -92,7 +100,7 @@ export function RecordingCard({
           <AppText
             variant="detailText"
             color={isDimmed ? 'textTertiary' : 'textSecondary'}
-            numberOfLines={2}
+            numberOfLines={isLargeText ? 3 : 2}
           >
             {channelAndDuration}
           </AppText>
@@ -101,6 +109,7 @@ export function RecordingCard({
           <AppText variant="captionText" color="textTertiary">
             {dayAndSize}
           </AppText>
+          {isPlaying && <ChannelStatusLabel status="playing" timeLeft={null} />}
           {download && <DownloadMark download={download} />}
         </View>
       </MediaCard>
@@ -116,5 +125,11 @@ export function RecordingCard({
 }
 
 const styles = StyleSheet.create({
-  lastLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: 3 },
+  lastLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    marginTop: 3,
+  },
 });

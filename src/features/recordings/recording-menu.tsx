@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { BottomSheet } from '@/components/bottom-sheet';
@@ -9,14 +9,15 @@ import { joinDescriptions } from '@/enigma2/join-descriptions';
 import { getRecordingKey } from '@/enigma2/recording-paths';
 import type { Recording } from '@/enigma2/types';
 import { ChannelNameLogo } from '@/features/channels/channel-logo';
+import { LogoHeading } from '@/features/channels/logo-heading';
 import { useDownload } from '@/features/downloads/use-downloads';
 import { useStartDownload } from '@/features/downloads/use-start-download';
 import { useEntitlement } from '@/features/premium/use-entitlement';
 import { translate } from '@/locales/translate';
-import { radii, spacing } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/themed-styles';
 
-import { describeChannelAndDuration, describeDayAndSize } from './describe-recording';
+import { describeChannelAndDuration, describeDayAndSize, getLogoName } from './describe-recording';
 import { usePlayRecording } from './use-play-recording';
 
 interface RecordingMenuProps {
@@ -31,14 +32,29 @@ export function RecordingMenu({
   recording,
   onClose,
 }: RecordingMenuProps): ReactElement {
+  const styles = useStyles();
+  const nowMs = useNow();
   const download = useDownload(getRecordingKey(receiverId, recording.filePath));
   const isPremium = useEntitlement()?.premium ?? false;
   const playRecording = usePlayRecording(receiverId, recording);
   const startDownload = useStartDownload();
+  const facts = [describeChannelAndDuration(recording), describeDayAndSize(recording, nowMs)];
+  const description = joinDescriptions(recording);
 
   return (
     <BottomSheet isVisible onClose={onClose}>
-      <RecordingSummary receiverId={receiverId} recording={recording} />
+      <View style={styles.summary}>
+        <LogoHeading
+          logo={<ChannelNameLogo receiverId={receiverId} name={getLogoName(recording)} />}
+        >
+          <AppText role="heading" variant="headingMedium">
+            {recording.title}
+          </AppText>
+          <AppText variant="detailText" color="textSecondary">
+            {facts.filter(Boolean).join('\n')}
+          </AppText>
+        </LogoHeading>
+      </View>
       <OptionRow
         option={{
           key: 'play',
@@ -65,61 +81,16 @@ export function RecordingMenu({
           }}
         />
       )}
-      <RecordingDescription recording={recording} />
+      {description !== '' && (
+        <View style={styles.description}>
+          <AppText color="textSecondary">{description}</AppText>
+        </View>
+      )}
     </BottomSheet>
   );
 }
 
-function RecordingSummary({
-  receiverId,
-  recording,
-}: Omit<RecordingMenuProps, 'onClose'>): ReactElement {
-  const nowMs = useNow();
-  const facts = [describeChannelAndDuration(recording), describeDayAndSize(recording, nowMs)];
-
-  return (
-    <View style={styles.summary}>
-      <ChannelNameLogo
-        receiverId={receiverId}
-        name={recording.channelName ?? recording.title}
-        style={styles.logo}
-      />
-      <View style={styles.summaryText}>
-        <AppText role="heading" variant="headingMedium">
-          {recording.title}
-        </AppText>
-        <AppText variant="detailText" color="textSecondary">
-          {facts.filter(Boolean).join('\n')}
-        </AppText>
-      </View>
-    </View>
-  );
-}
-
-function RecordingDescription({ recording }: { recording: Recording }): ReactElement | null {
-  const { description } = useStyles();
-  const text = joinDescriptions(recording);
-  if (text === '') return null;
-
-  return (
-    <View style={description}>
-      <AppText color="textSecondary">{text}</AppText>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.lg,
-  },
-  logo: { width: 96, height: 64, borderRadius: radii.card },
-  summaryText: { flex: 1, gap: 2 },
-});
-
 const useStyles = createThemedStyles((colors) => ({
+  summary: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   description: { padding: spacing.lg, borderTopWidth: 1, borderTopColor: colors.separatorLine },
 }));

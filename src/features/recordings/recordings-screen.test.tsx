@@ -267,3 +267,11 @@ describe('Continue watching', () => {
     await waitFor(() => expect(screen.queryByText('Continue watching')).not.toBeOnTheScreen());
   });
 });
+
+it('marks the recording that plays beside the list on a tablet', async () => {
+  const recordings = [createFilm('Dunes'), createFilm('Fjords')];
+
+  await launchAndPlay('Dunes', { url, receiver: { recordings }, windowSize: 'tablet' });
+
+  expect(await findCard(/, Playing$/)).toHaveAccessibleName(/^Dunes,/);
+});

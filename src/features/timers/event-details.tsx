@@ -7,8 +7,9 @@ import { isPlayableKind } from '@/enigma2/channel-kind';
 import type { Channel, EpgEvent } from '@/enigma2/types';
 import { ChannelLogo } from '@/features/channels/channel-logo';
 import { getEventKey } from '@/features/channels/event-timing';
+import { LogoHeading } from '@/features/channels/logo-heading';
 import { translate } from '@/locales/translate';
-import { radii, spacing } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 
 import { EventDescription } from './event-description';
 import { EventSummary } from './event-summary';
@@ -42,17 +43,14 @@ export function EventDetails({
 
   return (
     <View style={styles.details}>
-      <View style={styles.header}>
-        <ChannelLogo receiverId={receiverId} channel={channel} style={styles.logo} />
-        <View style={styles.titles}>
-          <AppText variant="detailText" color="textSecondary" weight="600" numberOfLines={2}>
-            {channel.name}
-          </AppText>
-          <AppText role="heading" variant="headingMedium">
-            {event?.title || translate('timers.noInformation')}
-          </AppText>
-        </View>
-      </View>
+      <LogoHeading logo={<ChannelLogo receiverId={receiverId} channel={channel} />}>
+        <AppText variant="detailText" color="textSecondary" weight="600">
+          {channel.name}
+        </AppText>
+        <AppText role="heading" variant="headingMedium">
+          {event?.title || translate('timers.noInformation')}
+        </AppText>
+      </LogoHeading>
       {event && <EventSummary event={event} timer={timer} nowMs={nowMs} />}
       <View style={styles.actions}>
         {onWatch && isPlayableKind(channel.kind) && (
@@ -86,8 +84,5 @@ export function EventDetails({
 
 const styles = StyleSheet.create({
   details: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  logo: { width: 72, height: 56, borderRadius: radii.cell },
-  titles: { flex: 1, gap: 2 },
   actions: { gap: spacing.sm },
 });

@@ -57,7 +57,7 @@ export const scenes: Scene[] = [
       await playFromList(app, 'Terra Wild HD');
       await waitForRecentChannel(app, 'Terra Wild HD');
       app.receiver.setOptions({ tunerCount: 1 });
-      app.receiver.startRecording('Aurora One HD');
+      app.receiver.startRecording('Farline News');
       await app.open();
       await app.page.getByText(app.translate('channels.status.tunerBusy')).first().waitFor();
       await capture('recent-and-tuner-busy');

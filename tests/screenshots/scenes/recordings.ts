@@ -73,6 +73,7 @@ export const scenes: Scene[] = [
       await addReceiver(app);
       const releaseList = app.receiver.injectFault('movielist', { kind: 'hold' });
       await openMovies(app);
+      await app.getControl('heading', 'recordings.drives.hdd').waitFor();
       await capture('loading');
       releaseList();
       await app.getControl('button', 'recordings.options', { title: 'Night of the Lynx' }).click();
