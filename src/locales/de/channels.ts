@@ -15,7 +15,7 @@ export const channels: typeof english = {
   unsupportedMessage:
     'Dieser Sender braucht ein Plugin, das auf dem Receiver läuft. Du kannst ihn nur am Fernseher sehen.',
   empty: { tv: 'Keine Sender in diesem Bouquet', radio: 'Keine Radiosender' },
-  emptyHint: 'Füge dem Bouquet am Receiver Sender hinzu und aktualisiere dann.',
+  emptyHint: 'Füge am Receiver Sender hinzu und aktualisiere dann die Liste.',
   noBouquets: { tv: 'Keine TV-Bouquets', radio: 'Keine Radiosender' },
-  noBouquetsHint: 'Lege am Receiver ein Bouquet an und aktualisiere dann.',
+  noBouquetsHint: 'Lege am Receiver ein Bouquet an und aktualisiere dann die Liste.',
 };

@@ -7,6 +7,6 @@ export const format: typeof english = {
   seconds: '%{seconds} s',
   minutes: '%{minutes} Min.',
   hours: '%{hours} Std.',
-  hoursAndMinutes: '%{hours} Std. %{minutes}',
+  hoursAndMinutes: '%{hours}:%{minutes} Std.',
   minutesLeft: 'noch %{minutes} Min.',
 };

@@ -9,5 +9,5 @@ export const guide: typeof english = {
   notLoaded: 'Nicht geladen',
   empty: 'Keine Programmdaten',
   emptyHint:
-    'Der Receiver sammelt das Programm beim Empfang. Spiele einen dieser Sender eine Minute lang ab und aktualisiere dann.',
+    'Der Receiver empfängt Programmdaten, während ein Sender läuft. Lass einen dieser Sender eine Minute laufen und tippe dann auf „Aktualisieren“.',
 };

@@ -14,8 +14,7 @@ export const recordings: typeof english = {
   sort: 'Aufnahmen sortieren',
   sortOrders: { date: 'Neueste zuerst', title: 'Nach Titel', size: 'Größte zuerst' },
   empty: 'Keine Aufnahmen in diesem Ordner',
-  emptyHint: 'Nimm eine Sendung aus dem Programm auf, dann erscheint sie hier.',
+  emptyHint: 'Sendungen, die du im Programm aufnimmst, erscheinen unter „Aufnahmen“.',
   noLocations: 'Kein Aufnahmeordner',
-  noLocationsHint:
-    'Schließe eine Festplatte an deinen Receiver an und wähle sie für Aufnahmen aus.',
+  noLocationsHint: 'Schließe eine Festplatte an den Receiver an und wähle sie als Aufnahmeziel.',
 };

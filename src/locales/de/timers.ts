@@ -4,7 +4,7 @@ export const timers: typeof english = {
   watch: { tv: 'Sender ansehen', radio: 'Sender hören' },
   record: 'Aufnehmen',
   cancel: { waiting: 'Timer löschen', running: 'Aufnahme beenden' },
-  state: { waiting: 'Wird aufgenommen', running: 'Aufnahme läuft' },
+  state: { waiting: 'Aufnahme geplant', running: 'Aufnahme läuft' },
   confirmations: {
     running: {
       title: 'Aufnahme von „%{name}“ beenden?',
