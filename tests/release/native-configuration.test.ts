@@ -1,11 +1,18 @@
 import assert from 'node:assert/strict';
-import { cpSync, existsSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
+import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 import { before, describe, test } from 'node:test';
 
 import { createTemporaryDirectory, PROJECT_DIRECTORY, runExpoCli } from './expo-cli';
+import { listNativeModules } from './native-modules';
 
 const MODULES_DIRECTORY = path.join(PROJECT_DIRECTORY, 'node_modules');
+
+// Declared by androidx.biometric, a Maven dependency of expo-secure-store.
+const BIOMETRIC_PERMISSIONS = [
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+];
 
 const { android, ios } = JSON.parse(runExpoCli(['config', '--type', 'introspect', '--json']))
   ._internal.modResults;
@@ -15,11 +22,8 @@ const [activity] = application.activity;
 
 // The introspected manifest lacks what Gradle merges in from the libraries.
 function readLibraryManifests(): string {
-  const scopedNames = readdirSync(path.join(MODULES_DIRECTORY, '@react-native-documents')).map(
-    (name) => `@react-native-documents/${name}`,
-  );
-  return [...readdirSync(MODULES_DIRECTORY), ...scopedNames]
-    .map((name) => path.join(MODULES_DIRECTORY, name, 'android/src/main/AndroidManifest.xml'))
+  return listNativeModules('android')
+    .map((directory) => path.join(directory, 'android/src/main/AndroidManifest.xml'))
     .filter((filePath) => existsSync(filePath))
     .map((filePath) => readFileSync(filePath, 'utf8'))
     .join('\n');
@@ -31,6 +35,7 @@ function listMergedPermissions(): string[] {
   );
   const entries = manifest['uses-permission'].map((entry) => entry.$);
   const names = [
+    ...BIOMETRIC_PERMISSIONS,
     ...[...libraryMatches].map((match) => match[1]),
     ...entries.map((entry) => entry['android:name']),
   ];
