@@ -10,7 +10,7 @@ import type { OutputListener } from './decoded-output';
 import {
   createNativePlayer,
   DISABLED_TRACK_ID,
-  isReadingWithoutDecoding,
+  readDecodedCount,
   readTrackList,
 } from './native-player';
 
@@ -36,6 +36,7 @@ function openMedia(
   output: OutputListener,
 ): OpenMedia {
   let durationMs = 0;
+  let lastDecodedCount = 0;
   let isMuted = request.isMuted;
   let isStopped = false;
   // Like libVLC's software volume, muting acts on blocks before they wait for their playing time.
@@ -66,8 +67,13 @@ function openMedia(
     emitEvent({ type: 'tracks', audioTracks, subtitleTracks });
   }
 
+  /** Makes the check of the patch: at the start, and with `--stats` on every later time event. */
   async function emitTime(player: Pointer, positionMs: number): Promise<void> {
-    if (await isReadingWithoutDecoding(player)) return;
+    if (lastDecodedCount === 0 || request.libVlcOptions.includes('--stats')) {
+      const decodedCount = await readDecodedCount(player);
+      if (decodedCount === lastDecodedCount) return;
+      lastDecodedCount = decodedCount ?? 0;
+    }
     emitEvent({ type: 'time', positionMs, durationMs });
   }
 

@@ -83,12 +83,12 @@ export async function readTrackList(listPointer: Pointer | null): Promise<Engine
   return tracks;
 }
 
-/** The check that the patch of expo-libvlc-player makes before each time event. */
-export async function isReadingWithoutDecoding(player: Pointer): Promise<boolean> {
+/** The number of decoded video and audio blocks, or null while libVLC has no statistics. */
+export async function readDecodedCount(player: Pointer): Promise<number | null> {
   const stats = new Int32Array(MEDIA_STATS.fieldCount);
   const media = await libVlc.getMedia(player);
   await libVlc.getMediaStats(media, stats);
   await libVlc.releaseMedia(media);
-  const { readBytes, decodedVideo, decodedAudio } = MEDIA_STATS;
-  return stats[readBytes] !== 0 && stats[decodedVideo] === 0 && stats[decodedAudio] === 0;
+  if (stats[MEDIA_STATS.readBytes] === 0) return null;
+  return (stats[MEDIA_STATS.decodedVideo] ?? 0) + (stats[MEDIA_STATS.decodedAudio] ?? 0);
 }

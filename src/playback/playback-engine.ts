@@ -21,7 +21,7 @@ export interface EngineTrack {
 
 export type EngineEventPayload =
   /**
-   * Emitted at least once a second while the media advances, but not before something was decoded:
+   * Emitted at least once a second while the media advances, but not while nothing is decoded:
    * libVLC's own time also advances in a scrambled stream. `durationMs` is 0 when unknown.
    */
   | { type: 'time'; positionMs: number; durationMs: number }

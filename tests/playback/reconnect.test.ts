@@ -66,6 +66,28 @@ test('a stream whose tuner a recording takes ends with that cause', async (conte
   assert.equal((await waitForDiagnosis()).kind, 'tunerBusy');
 });
 
+test('a channel that becomes scrambled ends with that cause', async (context) => {
+  const { receiver, playSource, waitForDiagnosis } = await setUpPlayback(context);
+  await playSource(createLiveSource(receiver, 'Farline News'));
+
+  receiver.setOptions({ signals: { 'Farline News': 'scrambled' } });
+
+  assert.equal((await waitForDiagnosis()).kind, 'scrambled');
+});
+
+test('a channel that is scrambled only briefly plays on', async (context) => {
+  const { receiver, playSource, waitForStatus, output } = await setUpPlayback(context);
+  await playSource(createLiveSource(receiver, 'Aurora One HD'));
+  receiver.setOptions({ signals: { 'Aurora One HD': 'scrambled' } });
+  await waitForStatus('buffering');
+  output.clear();
+
+  receiver.setOptions({ signals: {} });
+
+  await waitForStatus('playing');
+  await waitUntil(() => output.frames.length >= 10 && output.audioBlocks.length > 0);
+});
+
 test('a recording continues from its position after the receiver was unreachable', async (context) => {
   const { receiver, session, playSource, waitForStatus, output } = await setUpPlayback(context);
   receiver.writeFile(TEST_CARD_PATH, createPaddedTestCard());

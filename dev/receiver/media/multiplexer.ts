@@ -21,12 +21,15 @@ const SLICES_PER_PCR = 3;
 const SLICES_PER_TABLE = 10;
 const SLICE_TICKS = SLICE_MS * TICKS_PER_MS;
 
+type Corruption = 'scrambled' | 'undecodable';
+
 interface MultiplexerOptions {
   clip: ClipName;
   sid: number;
   otherProgramNumbers?: number[];
   bitsPerSecond?: number;
-  corruption?: 'scrambled' | 'undecodable';
+  /** Called for each packet, so that the corruption can begin in mid-stream. */
+  getCorruption?(): Corruption | null;
 }
 
 /** An endless transport stream. Every loop has the same size in bytes. */
@@ -35,7 +38,7 @@ export interface Multiplexer {
   renderSlices(firstIndex: number, sliceCount: number): Buffer;
 }
 
-function corruptPacket(packet: Buffer, corruption: 'scrambled' | 'undecodable'): void {
+function corruptPacket(packet: Buffer, corruption: Corruption): void {
   getPayload(packet).fill(0xa5);
   if (corruption === 'scrambled') packet.writeUInt8(packet.readUInt8(3) | 0x80, 3);
 }
@@ -47,7 +50,7 @@ function copyWithCounter(source: Buffer, counter: number): Buffer {
 }
 
 export function createMultiplexer(options: MultiplexerOptions): Multiplexer {
-  const { clip, sid, corruption, bitsPerSecond = CLIPS[clip].bitsPerSecond } = options;
+  const { clip, sid, getCorruption, bitsPerSecond = CLIPS[clip].bitsPerSecond } = options;
   const { slices, packetCountByPid, pmtPacket } = getLoop(clip);
   const tables = [
     createPatPacket(sid, options.otherProgramNumbers ?? []),
@@ -66,6 +69,7 @@ export function createMultiplexer(options: MultiplexerOptions): Multiplexer {
     const earlierCount = loopIndex * (packetCountByPid.get(getPid(source)) ?? 0);
     const packet = copyWithCounter(source, earlierCount + getContinuityCounter(source));
     if (isUnitStart(packet)) shiftTimestamps(packet, loopIndex * slices.length * SLICE_TICKS);
+    const corruption = getCorruption?.();
     if (corruption) corruptPacket(packet, corruption);
     return packet;
   }

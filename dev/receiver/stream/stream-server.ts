@@ -31,16 +31,19 @@ function renderHead(state: ReceiverState, request: StreamRequest, reply: Refusal
   return `HTTP/1.0 ${reply.status} ${reason}\r\n${lines.join('')}\r\n`;
 }
 
-function createChannelMultiplexer({ options }: ReceiverState, admission: Admission): Multiplexer {
+function createChannelMultiplexer(state: ReceiverState, admission: Admission): Multiplexer {
+  const { options } = state;
   const { name, reference, clip = '720p' } = admission.channel;
   const sid = getSid(reference) || 1;
-  const signal = options.signals[name];
   const needsAac = options.servesBrowserMedia || admission.isTranscoded;
   return createMultiplexer({
     sid,
     clip: needsAac ? getBrowserClip(clip, sid) : clip,
     otherProgramNumbers: options.otherProgramNumbers,
-    corruption: signal === 'scrambled' || signal === 'undecodable' ? signal : undefined,
+    getCorruption() {
+      const signal = state.options.signals[name];
+      return signal === 'scrambled' || signal === 'undecodable' ? signal : null;
+    },
   });
 }
 

@@ -56,7 +56,7 @@ export function createResult(result: boolean, message: string): Document {
 
 type XmlValue = string | number | boolean | null;
 
-export function escapeXml(text: string): string {
+function escapeXml(text: string): string {
   return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;');
 }
 
