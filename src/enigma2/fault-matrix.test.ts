@@ -24,11 +24,11 @@ const REQUESTS = [
   ['getRecordings', ['/media/hdd/movie/']],
 ];
 // These read only the status and the headers.
-const BODILESS_REQUESTS = [
+const FILE_REQUESTS = [
   ['getFileParts', ['/media/hdd/movie/Test Card.ts']],
   ['findPiconPath', [{ serviceRef: REFERENCE, name: 'One' }]],
-  ['getHlsResource', [REFERENCE, 'low']],
 ];
+const BODILESS_REQUESTS = [...FILE_REQUESTS, ['getHlsResource', [REFERENCE, 'low']]];
 
 const STATUS_FAULTS = [
   ['timeout', { kind: 'timeout' }, 30],
@@ -90,15 +90,18 @@ describe.each(['openwebif', 'dreambox'] as const)('%s', (mode) => {
     await expect(client[method](...args)).rejects.toMatchObject({ kind: 'slowResponse' });
   });
 
-  it.each(REQUESTS)('%s does not follow a redirect to another server', async (method, args) => {
-    const { receiver: otherServer } = await startClient();
-    const client = await startWithFault({
-      kind: 'redirect',
-      location: `${otherServer.webUrl}/web/about`,
-    });
-    await expect(client[method](...args)).rejects.toMatchObject({ kind: 'redirect' });
-    expect(otherServer.requests).toEqual([]);
-  });
+  it.each([...REQUESTS, ...FILE_REQUESTS])(
+    '%s does not follow a redirect to another server',
+    async (method, args) => {
+      const { receiver: otherServer } = await startClient();
+      const client = await startWithFault({
+        kind: 'redirect',
+        location: `${otherServer.webUrl}/web/about`,
+      });
+      await expect(client[method](...args)).rejects.toMatchObject({ kind: 'redirect' });
+      expect(otherServer.requests).toEqual([]);
+    },
+  );
 
   it.each([...REQUESTS, ...BODILESS_REQUESTS])('%s can be cancelled', async (method, args) => {
     const client = await startWithFault({ kind: 'timeout' });
