@@ -10,13 +10,17 @@ import { getItemReceiverId } from './player-item';
 /** What answered at a receiver's address when it was last verified. */
 type Peer = ReceiverClient | 'otherDevice';
 
-/** Stops the stream when its receiver is deleted, and resolves its URL again when the peer changes. */
+/**
+ * Stops the stream when its receiver is deleted. Resolves its URL again when the peer changes, or
+ * when the receiver answers again during a reconnect.
+ */
 export function followReceiver(
   store: NowPlayingStore,
   session: PlaybackSession,
   receiverManager: ReceiverManager,
 ): Unsubscribe {
   const lastPeers = new Map<string, Peer>();
+  const failedReceiverIds = new Set<string>();
   let lastStatus = session.getState().status;
 
   /** Null while the address is being verified or nothing answers, which leaves the stream alone. */
@@ -32,12 +36,26 @@ export function followReceiver(
     if (peer !== 'otherDevice' || !resolvesBeforeOpening) store.reopen();
   }
 
+  /** Needs no timer, so it also continues a reconnect in Android's background. */
+  function followRecovery(receiverId: string): void {
+    if (receiverManager.getConnectionState(receiverId).failure) {
+      failedReceiverIds.add(receiverId);
+      return;
+    }
+    const hasRecovered = failedReceiverIds.delete(receiverId);
+    const isPlayingReceiver = receiverId === getItemReceiverId(store.getState().item);
+    if (hasRecovered && isPlayingReceiver && session.getState().status === 'reconnecting') {
+      store.reopen();
+    }
+  }
+
   function handleReceiverChange(): void {
     const playingReceiverId = getItemReceiverId(store.getState().item);
     const receiverIds = receiverManager.getReceivers().map(({ id }) => id);
     if (playingReceiverId && !receiverIds.includes(playingReceiverId)) store.stop();
 
     for (const receiverId of receiverIds) {
+      followRecovery(receiverId);
       const peer = findPeer(receiverId);
       if (!peer) continue;
       const lastPeer = lastPeers.get(receiverId) ?? peer;
