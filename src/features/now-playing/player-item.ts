@@ -61,6 +61,10 @@ export function isAudioFileItem(item: PlayerItem): boolean {
   return item.kind === 'file' && (item.file.mimeType?.startsWith('audio/') ?? false);
 }
 
+export function isIptvItem(item: PlayerItem): boolean {
+  return item.kind === 'channel' && item.channel.kind === 'iptv';
+}
+
 export function isRadioItem(item: PlayerItem | null): boolean {
   return item?.kind === 'channel' && item.channel.isRadio;
 }

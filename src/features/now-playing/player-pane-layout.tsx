@@ -2,15 +2,12 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/app-text';
-import { Icon } from '@/components/icon';
-import { translate } from '@/locales/translate';
-import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/themed-styles';
 
+import { EmptyPane } from './empty-pane';
 import { useNowPlayingRuntime } from './now-playing-context';
-import { getPlayerPlacement } from './now-playing-state';
-import { useNowPlaying } from './use-now-playing';
+import { getPlayerPlacement, isMiniPlayerActive } from './now-playing-state';
+import { MINI_PLAYER_HEIGHT, MINI_PLAYER_MARGIN, useNowPlaying } from './use-now-playing';
 import { usePaneFrame } from './use-pane-frame';
 
 /** Wraps a tab's screen. In a wide window it reserves the area in which the overlay draws the Player. */
@@ -20,28 +17,15 @@ export function PlayerPaneLayout({ children }: { children: ReactNode }): ReactNo
   const frame = usePaneFrame();
   const reservesPane = useIsFocused() && frame !== null;
   const placement = useNowPlaying(getPlayerPlacement);
+  const hasMiniPlayer = useNowPlaying(isMiniPlayerActive);
 
   useEffect(() => (reservesPane ? store.registerPane() : undefined), [reservesPane, store]);
 
   return (
     <View style={styles.screen}>
       <View style={[styles.list, frame && { width: frame.x }]}>{children}</View>
-      {frame && placement !== 'pane' && (
-        <View
-          style={[
-            styles.emptyPane,
-            { left: frame.x, top: frame.y, width: frame.width, height: frame.height },
-          ]}
-        >
-          <Icon name="play-circle-outline" size={64} color="textTertiary" />
-          <AppText variant="headingMedium" align="center">
-            {translate(placement === 'none' ? 'player.pane.emptyTitle' : 'player.pane.windowTitle')}
-          </AppText>
-          <AppText color="textSecondary" align="center">
-            {translate('player.pane.emptyMessage')}
-          </AppText>
-        </View>
-      )}
+      {frame && placement !== 'pane' && <EmptyPane frame={frame} />}
+      {hasMiniPlayer && <View style={styles.miniPlayerGap} />}
     </View>
   );
 }
@@ -49,13 +33,13 @@ export function PlayerPaneLayout({ children }: { children: ReactNode }): ReactNo
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.screenBackground },
   list: { flex: 1 },
-  emptyPane: {
+  // Hides the strip of the list that would show between the mini player and the tab bar.
+  miniPlayerGap: {
     position: 'absolute',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    padding: spacing.xxxl,
-    borderRadius: radii.sheet,
-    backgroundColor: colors.surfaceLow,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: MINI_PLAYER_MARGIN + MINI_PLAYER_HEIGHT / 2,
+    backgroundColor: colors.screenBackground,
   },
 }));

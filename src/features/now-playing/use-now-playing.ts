@@ -21,6 +21,10 @@ export function usePlaybackState<Value>(select: (state: PlaybackState) => Value)
   return useSyncExternalStore(session.subscribe, () => select(session.getState()));
 }
 
+export function useHasPlaybackFailed(): boolean {
+  return usePlaybackState(({ status }) => status === 'failed');
+}
+
 export function useIsChannelPlaying(receiverId: string, serviceKey: string): boolean {
   const channelKey = getChannelKey(receiverId, serviceKey);
   return usePlaybackState(({ sourceId, status }) => sourceId === channelKey && status !== 'failed');

@@ -5,6 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 import { setAppState } from '../../../tests/support/app-state';
 import { RECEIVER_MODES } from '../../../tests/support/channel-list';
 import { advanceClock } from '../../../tests/support/clock';
+import { describeOnPlatform } from '../../../tests/support/platform';
 import {
   launchAndPlay,
   pressButton,
@@ -193,6 +194,18 @@ describe.each(RECEIVER_MODES)('everyday controls in %s mode', (mode) => {
 
     expect(await screen.findByText('Up next')).toBeOnTheScreen();
     expect(engine.state.status).toBe('playing');
+    expect(engine.requests).toHaveLength(1);
+  });
+});
+
+describeOnPlatform('ios', () => {
+  it('takes the video back from the in-app window into the tablet pane', async () => {
+    const { engine } = await launchAndPlay(CHANNEL, { windowSize: 'tablet' });
+    await pressButton('Window');
+
+    await pressButton('Play here');
+
+    expect(await screen.findByRole('button', { name: 'Full screen' })).toBeOnTheScreen();
     expect(engine.requests).toHaveLength(1);
   });
 });

@@ -179,4 +179,18 @@ describe('a local file', () => {
 
     expect(await screen.findByText('This file format cannot be played')).toBeOnTheScreen();
   });
+
+  it('plays another file that is chosen after an unsupported one', async () => {
+    const app = await launchWithoutReceiver();
+    app.services.engines.system.engine.failNextRequest();
+    app.services.engines.libVlc.engine.failNextRequest();
+    await pickFile(app, 'Holiday.mp4');
+    await screen.findByText('This file format cannot be played');
+    app.services.filePicker.selectFile('Birthday.mp4');
+
+    await pressButton('Choose another file');
+
+    await waitForPlayback();
+    expect(screen.getByRole('heading', { name: 'Birthday.mp4' })).toBeOnTheScreen();
+  });
 });

@@ -2,6 +2,7 @@ import type { player as english } from '../en/player';
 
 export const player: typeof english = {
   live: 'Live',
+  channelNumber: 'Programmplatz %{number}',
   upNext: 'Danach',
   nextEvent: 'Danach',
   fileOnDevice: 'Datei auf diesem Gerät',
@@ -44,7 +45,7 @@ export const player: typeof english = {
   status: {
     opening: 'Wiedergabe startet',
     buffering: 'Wird geladen',
-    reconnecting: 'Verbindung wird wiederhergestellt …',
+    reconnecting: 'Wird neu verbunden …',
     stopped: 'Stream unterbrochen',
     channelOverlay: 'Es läuft: %{name}',
   },
@@ -69,7 +70,7 @@ export const player: typeof english = {
   sleepTimer: {
     title: 'Sleep-Timer',
     endOfProgramme: 'Am Ende dieser Sendung',
-    stopsAt: 'Stoppt um %{time}',
+    stopsAt: 'Endet um %{time}',
   },
   more: {
     programmeDetails: 'Details zur Sendung',
@@ -89,12 +90,14 @@ export const player: typeof english = {
   pane: {
     emptyTitle: 'Gerade läuft nichts',
     windowTitle: 'Läuft in einem Fenster',
+    playHere: 'Hier abspielen',
     emptyMessage: 'Wähle etwas aus der Liste, um es hier abzuspielen.',
   },
   failure: {
     next: 'Weiter',
+    chooseFile: 'Andere Datei wählen',
     channelUnavailable:
-      'Sender nicht verfügbar (der Receiver ist eventuell belegt oder der Sender verschlüsselt)',
+      'Sender nicht verfügbar (Receiver eventuell belegt oder Sender verschlüsselt)',
     recordingUnavailable: 'Diese Aufnahme lässt sich nicht abspielen',
     scrambled: 'Der Receiver liefert diesen Sender verschlüsselt.',
     noData: 'Der Receiver liefert weder Bild noch Ton.',
@@ -107,12 +110,12 @@ export const player: typeof english = {
     forbidden: 'Der Receiver hat den Stream abgelehnt',
     forbiddenDetail:
       'Schalte im Webinterface des Receivers die Anmeldung oder den VPN-Zugriff ein.',
-    tunerBusy: 'Kein freier Tuner für diesen Sender',
+    tunerBusy: 'Kein Tuner frei',
     tunerBusyDetail: 'Der Receiver ist mit einem anderen Sender belegt.',
     heldByRecording: 'Aufnahme: %{name}',
     heldByTv: 'Der Fernseher zeigt %{name}',
     heldByStream: 'Ein anderes Gerät streamt %{name}',
-    encoderBusy: 'Der Encoder des Receivers ist belegt',
+    encoderBusy: 'Der Encoder ist belegt',
     encoderBusyDetail: 'Ein anderes Gerät nutzt ihn. Die Originalqualität braucht keinen Encoder.',
     playOriginal: 'In Originalqualität abspielen',
     unreachable: 'Stream nicht erreichbar',

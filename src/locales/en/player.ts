@@ -1,5 +1,6 @@
 export const player = {
   live: 'Live',
+  channelNumber: 'Channel %{number}',
   upNext: 'Up next',
   nextEvent: 'Next',
   fileOnDevice: 'File on this device',
@@ -87,10 +88,12 @@ export const player = {
   pane: {
     emptyTitle: 'Nothing is playing',
     windowTitle: 'Playing in a window',
+    playHere: 'Play here',
     emptyMessage: 'Choose something from the list to play it here.',
   },
   failure: {
     next: 'Next',
+    chooseFile: 'Choose another file',
     channelUnavailable: 'Channel unavailable (receiver may be tuned elsewhere or encrypted)',
     recordingUnavailable: 'This recording cannot be played',
     scrambled: 'The receiver sends this channel encrypted.',

@@ -5,6 +5,8 @@ import { Icon } from '@/components/icon';
 import { ChannelLogo, ChannelNameLogo } from '@/features/channels/channel-logo';
 import { getItemReceiverId, isAudioFileItem } from '@/features/now-playing/player-item';
 import { useActiveReceiverId } from '@/features/receivers/use-receivers';
+import { fixedColors } from '@/theme/colors';
+import { radii } from '@/theme/metrics';
 
 import { usePlayerContent } from './player-content';
 
@@ -29,7 +31,7 @@ export function ItemLogo({ width, hasTile = false, style }: ItemLogoProps): Reac
   if (item.kind === 'file') {
     return (
       <View style={[styles.fileIcon, frameStyle]}>
-        <Icon name={isAudioFileItem(item) ? 'musical-notes' : 'film'} size={width * 0.4} />
+        <Icon name={isAudioFileItem(item) ? 'musical-notes' : 'film'} size={width * 0.36} />
       </View>
     );
   }
@@ -43,5 +45,10 @@ export function ItemLogo({ width, hasTile = false, style }: ItemLogoProps): Reac
 }
 
 const styles = StyleSheet.create({
-  fileIcon: { alignItems: 'center', justifyContent: 'center' },
+  fileIcon: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.cell,
+    backgroundColor: fixedColors.translucentFill,
+  },
 });

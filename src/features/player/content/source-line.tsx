@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Badge } from '@/components/badge';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { translate } from '@/locales/translate';
 import type { ColorToken } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
@@ -15,23 +16,25 @@ interface SourceLineProps {
   isPacked?: boolean;
 }
 
-/** "2 Terra Wild HD" with the LIVE badge, or a recording's channel and date. */
+/** "2 Terra Wild HD" with the LIVE badge, "Channel 2" where the title is its name, or a recording's channel and date. */
 export function SourceLine({
   color = 'textSecondary',
   isPacked = false,
 }: SourceLineProps): ReactNode {
   const { subtitle, live } = usePlayerContent();
+  const number = live?.channelNumber ?? null;
+  const lineCount = useIsLargeText() && !live ? 2 : 1;
 
   return (
     <View style={styles.line}>
-      {live?.channelNumber != null && <AppText weight="700">{live.channelNumber}</AppText>}
+      {subtitle !== null && number !== null && <AppText weight="700">{number}</AppText>}
       <AppText
         color={color}
         weight="500"
-        numberOfLines={1}
+        numberOfLines={isPacked ? 1 : lineCount}
         style={isPacked ? styles.packedName : styles.name}
       >
-        {subtitle}
+        {subtitle ?? (number !== null && translate('player.channelNumber', { number }))}
       </AppText>
       {live && <Badge variant="live" label={translate('player.live')} />}
     </View>

@@ -28,16 +28,17 @@ export function SeekStepButton({
       onPress={() => session.seekBy((isForward ? stepSec : -stepSec) * 1000)}
       style={[styles.disc, { width: size, height: size }]}
     >
+      {/* The glyph's circle lies below its centre. */}
       <Icon
         name="refresh-outline"
-        size={size * 0.76}
-        style={[styles.arrow, !isForward && styles.mirrored]}
+        size={size * 0.82}
+        style={[styles.arrow, { marginTop: size * -0.12 }, !isForward && styles.mirrored]}
       />
       <AppText
         variant="captionText"
         weight="700"
         allowFontScaling={false}
-        style={{ fontSize: size * 0.22, marginTop: size * 0.08 }}
+        style={{ fontSize: size * 0.22, lineHeight: size * 0.26, marginTop: size * 0.1 }}
       >
         {stepSec}
       </AppText>
@@ -52,7 +53,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: fixedColors.scrim,
   },
-  // The glyph's circle lies below its centre.
-  arrow: { position: 'absolute', marginTop: -4 },
+  arrow: { position: 'absolute' },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

@@ -4,17 +4,16 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { Touchable } from '@/components/touchable';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { useNowPlayingRuntime } from '@/features/now-playing/now-playing-context';
 import { usePlayerActions } from '@/features/now-playing/use-player-actions';
 import { translate } from '@/locales/translate';
 import { darkColors, fixedColors } from '@/theme/colors';
-import { getHitSlop, radii, spacing } from '@/theme/metrics';
+import { DISABLED_OPACITY, getHitSlop, MIN_TOUCH_SIZE, radii, spacing } from '@/theme/metrics';
 
 import { useVideoTools, type VideoTool } from './use-video-tools';
 
 const DISC_SIZE = 44;
-// Four labels share one row, so they cannot follow the font scale all the way.
-const MAX_LABEL_SCALE = 1.5;
 
 function ToolIcon({ icon }: Pick<VideoTool, 'icon'>): ReactNode {
   if (icon !== 'window') return <Icon name={icon} size={22} />;
@@ -25,10 +24,11 @@ function ToolIcon({ icon }: Pick<VideoTool, 'icon'>): ReactNode {
   );
 }
 
-/** The labelled tools below the video. */
+/** The labelled tools below the video: one row, or two by two in large text. */
 export function ToolRow({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   const { store } = useNowPlayingRuntime();
   const { expandPlayer } = usePlayerActions();
+  const isLargeText = useIsLargeText();
   const fullScreenTool: VideoTool = {
     label: translate('player.tools.fullScreen'),
     icon: 'expand-outline',
@@ -39,16 +39,17 @@ export function ToolRow({ style }: { style?: StyleProp<ViewStyle> }): ReactNode 
   };
 
   return (
-    <View style={[styles.row, style]}>
-      {[...useVideoTools(), fullScreenTool].map(({ label, icon, onPress }) => (
-        <Touchable key={label} aria-label={label} onPress={onPress} style={styles.tile}>
+    <View style={[styles.row, isLargeText && styles.grid, style]}>
+      {[...useVideoTools(), fullScreenTool].map(({ label, icon, isDisabled, onPress }) => (
+        <Touchable
+          key={label}
+          aria-label={label}
+          disabled={isDisabled}
+          onPress={onPress}
+          style={[styles.tile, isLargeText && styles.gridTile, isDisabled && styles.disabled]}
+        >
           <ToolIcon icon={icon} />
-          <AppText
-            variant="captionText"
-            weight="500"
-            align="center"
-            maxFontSizeMultiplier={MAX_LABEL_SCALE}
-          >
+          <AppText variant="captionText" weight="500" align="center">
             {label}
           </AppText>
         </Touchable>
@@ -59,13 +60,14 @@ export function ToolRow({ style }: { style?: StyleProp<ViewStyle> }): ReactNode 
 
 /** The tools as discs on the video. */
 export function ToolDiscs(): ReactNode {
-  return useVideoTools().map(({ label, icon, onPress }) => (
+  return useVideoTools().map(({ label, icon, isDisabled, onPress }) => (
     <Touchable
       key={label}
       aria-label={label}
+      disabled={isDisabled}
       hitSlop={getHitSlop(DISC_SIZE)}
       onPress={onPress}
-      style={styles.disc}
+      style={[styles.disc, isDisabled && styles.disabled]}
     >
       <ToolIcon icon={icon} />
     </Touchable>
@@ -83,6 +85,15 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: fixedColors.translucentLine,
   },
+  grid: { flexWrap: 'wrap' },
+  gridTile: {
+    flexBasis: '40%',
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+  },
+  disabled: { opacity: DISABLED_OPACITY },
   disc: {
     width: DISC_SIZE,
     height: DISC_SIZE,

@@ -1,6 +1,6 @@
 import type { IconName } from '@/components/icon';
 import { useNowPlayingRuntime } from '@/features/now-playing/now-playing-context';
-import { usePlaybackState } from '@/features/now-playing/use-now-playing';
+import { useHasPlaybackFailed, usePlaybackState } from '@/features/now-playing/use-now-playing';
 import { translate } from '@/locales/translate';
 
 import { usePlayerSheet } from '../sheets/player-sheet-context';
@@ -11,6 +11,7 @@ export interface VideoTool {
   label: string;
   /** Ionicons has no picture-in-picture glyph, so `window` is drawn. */
   icon: IconName | 'window';
+  isDisabled?: boolean;
   onPress(): void;
 }
 
@@ -20,18 +21,21 @@ export function useVideoTools(): VideoTool[] {
   const aspectMode = useAspectMode();
   const openWindow = useOpenWindow();
   const hasSubtitles = usePlaybackState(({ tracks }) => tracks.subtitleTrackId !== null);
+  const isDisabled = useHasPlaybackFailed();
 
   return [
     {
       label: translate('player.tools.subtitles'),
       icon: hasSubtitles ? 'chatbox-ellipses' : 'chatbox-ellipses-outline',
+      isDisabled,
       onPress: () => openSheet({ name: 'subtitles' }),
     },
     {
       label: translate('player.tools.aspect'),
       icon: 'crop-outline',
+      isDisabled,
       onPress: () => store.selectAspect(getNextAspectMode(aspectMode)),
     },
-    { label: translate('player.tools.window'), icon: 'window', onPress: openWindow },
+    { label: translate('player.tools.window'), icon: 'window', isDisabled, onPress: openWindow },
   ];
 }

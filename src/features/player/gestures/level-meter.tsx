@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/app-text';
 import { Icon, type IconName } from '@/components/icon';
@@ -27,17 +26,12 @@ export function LevelMeter({
   reading: LevelReading;
   level: SharedValue<number>;
 }): ReactNode {
-  const insets = useSafeAreaInsets();
   const fillStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - level.get()) * TRACK_HEIGHT }],
   }));
-  const side =
-    reading.kind === 'brightness'
-      ? { left: insets.left + spacing.lg }
-      : { right: insets.right + spacing.lg };
 
   return (
-    <View style={[styles.column, side]}>
+    <View style={[styles.column, styles[reading.kind]]}>
       <View
         accessible
         role="progressbar"
@@ -62,11 +56,14 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     // Stays above the zap overlay in landscape.
-    height: 280,
+    height: 260,
     maxHeight: '100%',
     justifyContent: 'center',
     pointerEvents: 'none',
   },
+  // Clear of the safe area and of the black bars beside a 16:9 picture.
+  brightness: { left: '11%' },
+  volume: { right: '11%' },
   pill: {
     minWidth: 48,
     alignItems: 'center',

@@ -4,7 +4,7 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { usePlaybackState } from '@/features/now-playing/use-now-playing';
+import { useHasPlaybackFailed } from '@/features/now-playing/use-now-playing';
 import { useServices } from '@/services/services-context';
 
 import { useDeviceErrorHandler } from '../device/use-device-error-handler';
@@ -33,7 +33,7 @@ export function useLevelGesture(areaWidth: number): LevelGesture {
   const handleError = useDeviceErrorHandler();
   const screenHeight = useWindowDimensions().height;
   // The failure panel scrolls vertically.
-  const hasFailed = usePlaybackState(({ status }) => status === 'failed');
+  const hasFailed = useHasPlaybackFailed();
   const startVolume = useSharedValue(0);
   const startBrightness = useSharedValue(0);
   const kind = useSharedValue<LevelKind>('volume');

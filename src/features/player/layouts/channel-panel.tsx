@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/icon-button';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import type { Bouquet } from '@/enigma2/types';
 import { translate } from '@/locales/translate';
 import { fixedColors } from '@/theme/colors';
@@ -12,7 +13,7 @@ import { spacing } from '@/theme/metrics';
 
 import { BouquetChannels } from './bouquet-channels';
 
-const LIST_WIDTH = 380;
+const LIST_WIDTHS = { regularText: 380, largeText: 540 };
 const ENTER_DURATION_MS = 200;
 
 interface ChannelPanelProps {
@@ -24,6 +25,7 @@ interface ChannelPanelProps {
 /** The channel list at the side of full-screen video. It stays open while the user tries channels. */
 export function ChannelPanel({ receiverId, bouquet, onClose }: ChannelPanelProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const listWidth = LIST_WIDTHS[useIsLargeText() ? 'largeText' : 'regularText'];
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -40,7 +42,7 @@ export function ChannelPanel({ receiverId, bouquet, onClose }: ChannelPanelProps
         entering={FadeInRight.duration(ENTER_DURATION_MS)}
         style={[
           styles.panel,
-          { width: LIST_WIDTH + insets.right, paddingRight: insets.right, paddingTop: insets.top },
+          { width: listWidth + insets.right, paddingRight: insets.right, paddingTop: insets.top },
         ]}
       >
         <View style={styles.header}>

@@ -9,6 +9,7 @@ import {
 
 import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/icon-button';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { useNowPlayingRuntime } from '@/features/now-playing/now-playing-context';
 import { useNowPlaying } from '@/features/now-playing/use-now-playing';
 import { translate } from '@/locales/translate';
@@ -29,7 +30,8 @@ export function ImmersiveHeader({ onOpenChannels, style }: ImmersiveHeaderProps)
   const { store } = useNowPlayingRuntime();
   const { title } = usePlayerContent();
   const isFullScreenForced = useNowPlaying((state) => state.isFullScreenForced);
-  const hasRoomForLogo = useWindowDimensions().width >= breakpoints.twoColumns;
+  const isLargeText = useIsLargeText();
+  const hasRoomForLogo = useWindowDimensions().width >= breakpoints.twoColumns && !isLargeText;
 
   return (
     <View style={[styles.header, style]}>
@@ -67,10 +69,13 @@ export function ImmersiveHeader({ onOpenChannels, style }: ImmersiveHeaderProps)
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    // A narrow split view stays in portrait in full screen.
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
   logo: { height: 44, marginRight: spacing.xs, borderRadius: radii.cell },
-  text: { flex: 1, pointerEvents: 'none' },
+  text: { flex: 1, minWidth: 140, pointerEvents: 'none' },
 });

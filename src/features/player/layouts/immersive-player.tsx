@@ -1,9 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { usePlaybackState } from '@/features/now-playing/use-now-playing';
+import { useIsLargeText } from '@/components/use-is-large-text';
+import { useHasPlaybackFailed } from '@/features/now-playing/use-now-playing';
 import { fixedColors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 
@@ -17,15 +18,27 @@ import { ImmersiveHeader } from './immersive-header';
 
 const SHADE_COLORS = [fixedColors.scrimStrong, fixedColors.scrim, fixedColors.transparent] as const;
 const SHADE_LOCATIONS = [0, 0.5, 1] as const;
-const SHADE_HEIGHT = 120;
+const SHADE_HEIGHTS = { regularText: 120, largeText: 160 };
+
+function Shade({ style }: { style: StyleProp<ViewStyle> }): ReactNode {
+  return (
+    <LinearGradient
+      colors={SHADE_COLORS}
+      locations={SHADE_LOCATIONS}
+      style={[styles.shade, style]}
+    />
+  );
+}
 
 export function ImmersivePlayer(): ReactNode {
   const { live } = usePlayerContent();
   const insets = useSafeAreaInsets();
   const visibility = useControlsVisibility();
   const isOverlayVisible = useIsZapOverlayVisible();
-  const hasFailed = usePlaybackState(({ status }) => status === 'failed');
+  const hasFailed = useHasPlaybackFailed();
   const [isPanelOpen, setIsPanelOpen] = useState(false);
+  const isLargeText = useIsLargeText();
+  const shadeHeight = SHADE_HEIGHTS[isLargeText ? 'largeText' : 'regularText'];
   const bouquet = live?.item.bouquet;
 
   const sideMargins = {
@@ -46,22 +59,16 @@ export function ImmersivePlayer(): ReactNode {
         style={StyleSheet.absoluteFill}
         controls={
           <>
-            <LinearGradient
-              colors={SHADE_COLORS}
-              locations={SHADE_LOCATIONS}
-              style={[styles.shade, styles.topShade, { height: SHADE_HEIGHT + insets.top }]}
-            />
+            {!hasFailed && (
+              <Shade style={[styles.topShade, { height: shadeHeight + insets.top }]} />
+            )}
             <ImmersiveHeader
               style={[sideMargins, { marginTop: insets.top + spacing.lg }]}
               onOpenChannels={bouquet ? () => setIsPanelOpen(true) : null}
             />
             {!isOverlayVisible && !hasFailed && (
               <>
-                <LinearGradient
-                  colors={SHADE_COLORS}
-                  locations={SHADE_LOCATIONS}
-                  style={[styles.shade, styles.bottomShade]}
-                />
+                <Shade style={[styles.bottomShade, { height: shadeHeight }]} />
                 <View style={[footerStyle, styles.timeline]}>
                   <Timeline
                     labelColor="textPrimary"
@@ -77,7 +84,8 @@ export function ImmersivePlayer(): ReactNode {
           isOverlayVisible &&
           !isPanelOpen && (
             <View style={footerStyle}>
-              <ZapOverlay live={live} isCompact={false} />
+              {/* In large text the full card would cover the transport. */}
+              <ZapOverlay live={live} isCompact={isLargeText && visibility.isVisible} />
             </View>
           )
         }
@@ -94,7 +102,7 @@ export function ImmersivePlayer(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  shade: { position: 'absolute', left: 0, right: 0, height: SHADE_HEIGHT, pointerEvents: 'none' },
+  shade: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   topShade: { top: 0 },
   bottomShade: { bottom: 0, transform: [{ scaleY: -1 }] },
   footer: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { spacing } from '@/theme/metrics';
+import { useIsLargeText } from '@/components/use-is-large-text';
+import { breakpoints, spacing } from '@/theme/metrics';
 
 import { ItemLogo } from '../content/item-logo';
 import { usePlayerContent } from '../content/player-content';
@@ -12,11 +13,14 @@ import { ToolRow } from '../controls/tool-buttons';
 
 const WIDE_TOOLS_WIDTH = 320;
 
-/** Channel, title, description, timeline and tools. `isWide` puts the tools beside the title. */
-export function ItemDetails({ isWide }: { isWide: boolean }): ReactNode {
+/** Channel, title, description, timeline and tools. A large `width` puts the tools beside the title. */
+export function ItemDetails({ width }: { width: number }): ReactNode {
   const { title, description, live } = usePlayerContent();
+  const isLargeText = useIsLargeText();
+  const isWide = width >= breakpoints.twoColumns && !isLargeText;
+  // Live text leaves room for the channel list; Programme details has all of it.
   const heading = (
-    <AppText variant="headingLarge" role="heading" numberOfLines={live ? 1 : 3}>
+    <AppText variant="headingLarge" role="heading" numberOfLines={live ? 2 : undefined}>
       {title}
     </AppText>
   );
@@ -32,7 +36,7 @@ export function ItemDetails({ isWide }: { isWide: boolean }): ReactNode {
         {isWide && <ToolRow style={styles.wideTools} />}
       </View>
       {!isWide && heading}
-      {live && description !== '' && (
+      {live && !isLargeText && description !== '' && (
         <AppText color="textSecondary" numberOfLines={2}>
           {description}
         </AppText>

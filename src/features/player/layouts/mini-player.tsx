@@ -11,7 +11,7 @@ import { useNowPlayingRuntime } from '@/features/now-playing/now-playing-context
 import {
   MINI_PLAYER_HEIGHT,
   MINI_PLAYER_MARGIN,
-  usePlaybackState,
+  useHasPlaybackFailed,
 } from '@/features/now-playing/use-now-playing';
 import { usePlayerActions } from '@/features/now-playing/use-player-actions';
 import { translate } from '@/locales/translate';
@@ -30,7 +30,7 @@ export function MiniPlayer(): ReactNode {
   const { store } = useNowPlayingRuntime();
   const { expandPlayer } = usePlayerActions();
   const { title, subtitle, tint } = usePlayerContent();
-  const hasFailed = usePlaybackState(({ status }) => status === 'failed');
+  const hasFailed = useHasPlaybackFailed();
   const bottom = useTabBarHeight() + MINI_PLAYER_MARGIN;
   const isOnTab = useSegments()[0] === '(tabs)';
   if (!isOnTab) return null;

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { TintGradient } from '@/components/tint-gradient';
 import { usePaneFrame } from '@/features/now-playing/use-pane-frame';
 import { darkColors } from '@/theme/colors';
-import { breakpoints, radii, spacing } from '@/theme/metrics';
+import { radii, spacing } from '@/theme/metrics';
 
 import { usePlayerContent } from '../content/player-content';
 import { UpNext } from '../content/up-next';
@@ -42,7 +42,7 @@ export function PanePlayer({ isRadio }: { isRadio: boolean }): ReactNode {
         ]}
       >
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.detailsContent}>
-          <ItemDetails isWide={width >= breakpoints.twoColumns} />
+          <ItemDetails width={width} />
           <UpNext />
         </ScrollView>
       </TintGradient>

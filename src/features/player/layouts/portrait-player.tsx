@@ -5,25 +5,26 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GroupHeader } from '@/components/group-header';
 import { TintGradient } from '@/components/tint-gradient';
 import { fixedColors } from '@/theme/colors';
-import { breakpoints, spacing } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 
 import { usePlayerContent } from '../content/player-content';
 import { InlineVideo } from '../video/inline-video';
+import { usePortraitVideoHeight } from '../video/use-portrait-video-height';
 import { BouquetChannels } from './bouquet-channels';
 import { ItemDetails } from './item-details';
-import { getVideoHeight } from './player-layout';
 
 const MIN_LIST_HEIGHT = 140;
 
 export function PortraitPlayer(): ReactNode {
   const { tint, live } = usePlayerContent();
-  const window = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const videoHeight = usePortraitVideoHeight();
   const insets = useSafeAreaInsets();
 
   return (
     <>
       <InlineVideo layout="portrait" />
-      <View style={[styles.body, { top: insets.top + getVideoHeight(window) }]}>
+      <View style={[styles.body, { top: insets.top + videoHeight }]}>
         <TintGradient
           tint={tint}
           fadeTo={fixedColors.black}
@@ -37,7 +38,7 @@ export function PortraitPlayer(): ReactNode {
               !live?.item.bouquet && { paddingBottom: insets.bottom + spacing.lg },
             ]}
           >
-            <ItemDetails isWide={window.width >= breakpoints.twoColumns} />
+            <ItemDetails width={width} />
           </ScrollView>
         </TintGradient>
         {live?.item.bouquet && (
@@ -57,7 +58,7 @@ const styles = StyleSheet.create({
   detailsContent: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.md,
   },
   list: { flex: 1, minHeight: MIN_LIST_HEIGHT },
   listHeader: { paddingHorizontal: spacing.lg },

@@ -25,7 +25,7 @@ export function RadioArtwork({ style }: { style: StyleProp<ViewStyle> }): ReactN
     <SwipeArea style={[styles.card, style]}>
       {failure ? (
         <View style={styles.failure}>
-          <FailurePanel failure={failure} />
+          <FailurePanel failure={failure} isCompact textInset={spacing.md} />
         </View>
       ) : (
         <View
@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: fixedColors.translucentLine,
   },
-  failure: { flex: 1, paddingHorizontal: spacing.md, backgroundColor: fixedColors.backdrop },
+  failure: { flex: 1, backgroundColor: fixedColors.backdrop },
 });

@@ -3,6 +3,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { TintGradient } from '@/components/tint-gradient';
+import { useIsLargeText } from '@/components/use-is-large-text';
+import { useHasPlaybackFailed } from '@/features/now-playing/use-now-playing';
 import { fixedColors } from '@/theme/colors';
 import { MAX_OVERLAY_WIDTH, spacing } from '@/theme/metrics';
 
@@ -16,6 +18,8 @@ const MAX_ARTWORK_HEIGHT = 400;
 const MIN_STACKED_HEIGHT = 560;
 const MIN_NEXT_EVENT_HEIGHT = 700;
 const HEADER_SIDE_WIDTH = 88;
+// The name shares one line with three buttons.
+const MAX_HEADER_SCALE = 1.3;
 
 interface RadioPlayerProps {
   area: { width: number; height: number };
@@ -25,6 +29,8 @@ interface RadioPlayerProps {
 
 export function RadioPlayer({ area, style }: RadioPlayerProps): ReactNode {
   const { tint, live } = usePlayerContent();
+  const isLargeText = useIsLargeText();
+  const hasFailed = useHasPlaybackFailed();
   const isSideBySide = area.width > area.height && area.height < MIN_STACKED_HEIGHT;
   const artworkHeight = Math.min(area.height * ARTWORK_HEIGHT_RATIO, MAX_ARTWORK_HEIGHT);
 
@@ -39,7 +45,13 @@ export function RadioPlayer({ area, style }: RadioPlayerProps): ReactNode {
         <View style={styles.headerSide}>
           <LeaveButton variant="plain" />
         </View>
-        <AppText variant="headingSmall" align="center" numberOfLines={1} style={styles.bouquetName}>
+        <AppText
+          variant="headingSmall"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_SCALE}
+          style={styles.bouquetName}
+        >
           {live?.item.bouquet?.name}
         </AppText>
         <View style={[styles.headerSide, styles.trailingSide]}>
@@ -49,11 +61,17 @@ export function RadioPlayer({ area, style }: RadioPlayerProps): ReactNode {
       </View>
       <View style={[styles.body, isSideBySide ? styles.row : styles.column]}>
         <RadioArtwork
-          style={isSideBySide ? styles.sideArtwork : [styles.topArtwork, { height: artworkHeight }]}
+          style={
+            isSideBySide
+              ? styles.sideArtwork
+              : [styles.topArtwork, { height: artworkHeight }, hasFailed && styles.growing]
+          }
         />
         <RadioDetails
-          showsNextEvent={area.height >= MIN_NEXT_EVENT_HEIGHT}
-          style={isSideBySide ? styles.sideDetails : styles.bottomDetails}
+          showsNextEvent={area.height >= MIN_NEXT_EVENT_HEIGHT && !isLargeText}
+          style={
+            isSideBySide ? styles.sideDetails : [styles.bottomDetails, !hasFailed && styles.growing]
+          }
         />
       </View>
     </TintGradient>
@@ -80,8 +98,10 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row' },
   sideArtwork: { width: '42%' },
-  sideDetails: { flex: 1 },
+  sideDetails: { flex: 1, justifyContent: 'space-evenly' },
   // Large text takes its room from the artwork first, and scrolls beyond `maxHeight`.
   topArtwork: { flexShrink: 1 },
-  bottomDetails: { flexGrow: 1, maxHeight: '72%' },
+  bottomDetails: { maxHeight: '72%' },
+  // A failure has no transport controls, and its message takes their room.
+  growing: { flexGrow: 1 },
 });

@@ -4,6 +4,7 @@ import type { SheetProps } from '@/components/bottom-sheet';
 import type { SheetOption } from '@/components/option-row';
 import { OptionSheet } from '@/components/option-sheet';
 import { usePlaybackState } from '@/features/now-playing/use-now-playing';
+import { getLanguageName } from '@/locales/language-names';
 import { translate } from '@/locales/translate';
 
 import { usePlayerContent } from '../content/player-content';
@@ -18,6 +19,9 @@ export function MoreSheet(props: SheetProps): ReactNode {
   const playOnTv = usePlayOnTv();
   const quality = useStreamQuality();
   const sleepDeadlineMs = usePlaybackState((state) => state.sleepDeadlineMs);
+  const audioLanguage = usePlaybackState(
+    ({ tracks }) => tracks.audioTracks.find(({ id }) => id === tracks.audioTrackId)?.language,
+  );
   const event = live?.event ?? null;
 
   const options: (SheetOption | null)[] = [
@@ -31,6 +35,7 @@ export function MoreSheet(props: SheetProps): ReactNode {
       key: 'audio',
       icon: 'language-outline',
       label: translate('player.tracks.audio'),
+      detail: audioLanguage ? getLanguageName(audioLanguage) : undefined,
       onPress: () => openSheet({ name: 'audio' }),
     },
     quality && {

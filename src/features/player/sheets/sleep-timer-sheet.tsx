@@ -7,7 +7,6 @@ import { useToast } from '@/components/toast';
 import { useNowPlayingRuntime } from '@/features/now-playing/now-playing-context';
 import { usePlaybackState } from '@/features/now-playing/use-now-playing';
 import { formatTime } from '@/locales/format-date';
-import { formatDuration } from '@/locales/format-duration';
 import { translate } from '@/locales/translate';
 
 import { usePlayerContent } from '../content/player-content';
@@ -41,7 +40,7 @@ export function SleepTimerSheet(props: SheetProps): ReactNode {
   }
 
   const options = DELAYS_MIN.map((delayMin) =>
-    createDelayOption(formatDuration(delayMin * 60), delayMin * 60_000),
+    createDelayOption(translate('format.minutes', { minutes: delayMin }), delayMin * 60_000),
   );
   if (live?.event) {
     const label = translate('player.sleepTimer.endOfProgramme');

@@ -1,6 +1,6 @@
 import { isReceiverError } from '@/enigma2/receiver-error';
 import { UnsupportedChannelError } from '@/features/now-playing/item-source';
-import type { PlayerItem } from '@/features/now-playing/player-item';
+import { isIptvItem, type PlayerItem } from '@/features/now-playing/player-item';
 import { describeReceiverError } from '@/features/receivers/describe-receiver-error';
 import { translate } from '@/locales/translate';
 import type { PlaybackFailure } from '@/playback/playback-state';
@@ -43,7 +43,6 @@ function describeUnresolvedSource(error: unknown): FailureText {
 }
 
 export function describeFailure(failure: PlaybackFailure, item: PlayerItem): FailureText {
-  const isIptv = item.kind === 'channel' && item.channel.kind === 'iptv';
   switch (failure.kind) {
     case 'unresolved':
       return describeUnresolvedSource(failure.error);
@@ -59,7 +58,7 @@ export function describeFailure(failure: PlaybackFailure, item: PlayerItem): Fai
       return { title: translate('player.failure.unsupportedFormat') };
     case 'unauthorized':
     case 'forbidden':
-      if (isIptv) return { title: translate('player.failure.providerRefused') };
+      if (isIptvItem(item)) return { title: translate('player.failure.providerRefused') };
       // Recordings come from the web port, where stream authentication does not apply.
       return describeCause(
         failure.kind === 'unauthorized' && item.kind === 'recording'

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { ActionButton } from '@/components/action-button';
 import { AppText } from '@/components/app-text';
 import { LinkButton } from '@/components/link-button';
 import { useNowPlayingRuntime } from '@/features/now-playing/now-playing-context';
@@ -11,29 +10,41 @@ import { MAX_OVERLAY_WIDTH, spacing } from '@/theme/metrics';
 
 import { usePlayerContent } from '../content/player-content';
 import { describeFailure } from './describe-failure';
+import { FailureActions } from './failure-actions';
 import { TunableChannelsLink, TunerHolders } from './tuner-conflict';
 
-export function FailurePanel({ failure }: { failure: PlaybackFailure }): ReactNode {
-  const { store, session } = useNowPlayingRuntime();
+interface FailurePanelProps {
+  failure: PlaybackFailure;
+  /** Uses the smaller type and buttons that fit a phone's width. */
+  isCompact: boolean;
+  /** The space left and right of the text. The buttons use the whole width. */
+  textInset: number;
+}
+
+export function FailurePanel({ failure, isCompact, textInset }: FailurePanelProps): ReactNode {
+  const { store } = useNowPlayingRuntime();
   const { item, live } = usePlayerContent();
   const { title, detail } = describeFailure(failure, item);
   const conflictItem = failure.kind === 'tunerBusy' ? live?.item : undefined;
   const receiverText = failure.kind === 'unresolved' ? null : failure.receiverText;
-  const zap = live?.zap;
 
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, { gap: isCompact ? spacing.sm : spacing.lg }]}>
       <ScrollView
         alwaysBounceVertical={false}
         style={styles.scroller}
-        contentContainerStyle={styles.explanation}
+        contentContainerStyle={[styles.explanation, { paddingHorizontal: textInset }]}
       >
         <View role="alert" aria-live="polite" style={styles.message}>
-          <AppText variant="headingSmall" align="center">
+          <AppText variant={isCompact ? 'headingSmall' : 'headingMedium'} align="center">
             {title}
           </AppText>
           {(detail ?? conflictItem) && (
-            <AppText variant="detailText" color="textSecondary" align="center">
+            <AppText
+              variant={isCompact ? 'detailText' : 'bodyText'}
+              color="textSecondary"
+              align="center"
+            >
               {conflictItem ? <TunerHolders receiverId={conflictItem.receiverId} /> : detail}
             </AppText>
           )}
@@ -51,36 +62,15 @@ export function FailurePanel({ failure }: { failure: PlaybackFailure }): ReactNo
           />
         )}
       </ScrollView>
-      <View style={styles.actions}>
-        <ActionButton
-          isCompact
-          icon="refresh"
-          label={translate('common.retry')}
-          onPress={session.play}
-        />
-        {zap && (
-          <ActionButton
-            isCompact
-            variant="outlined"
-            label={translate('player.failure.next')}
-            onPress={() => zap('next')}
-          />
-        )}
-      </View>
+      <FailureActions failure={failure} isCompact={isCompact} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flex: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.sm },
+  panel: { flex: 1, justifyContent: 'center', padding: spacing.sm },
   // With large text only the explanation scrolls, so that Retry and Next stay in view.
   scroller: { flexGrow: 0 },
   explanation: { alignItems: 'center', paddingBottom: spacing.xs },
   message: { gap: spacing.xs, maxWidth: MAX_OVERLAY_WIDTH },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: spacing.md,
-  },
 });

@@ -5,7 +5,8 @@ import { AppText } from '@/components/app-text';
 import { TintGradient } from '@/components/tint-gradient';
 import { isAudioFileItem } from '@/features/now-playing/player-item';
 import { usePlaybackState } from '@/features/now-playing/use-now-playing';
-import { translate } from '@/locales/translate';
+import { translate, type MessageKey } from '@/locales/translate';
+import type { PlaybackStatus } from '@/playback/playback-state';
 import { isLoadingStatus } from '@/playback/playback-status';
 import { darkColors, fixedColors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
@@ -13,10 +14,16 @@ import { radii, spacing } from '@/theme/metrics';
 import { ItemLogo } from '../content/item-logo';
 import { usePlayerContent } from '../content/player-content';
 
+const CAPTION_KEYS: Partial<Record<PlaybackStatus, MessageKey>> = {
+  reconnecting: 'player.status.reconnecting',
+  ended: 'player.controls.replay',
+};
+
 interface VideoStatusProps {
   /** The diameter of the play button, whose position the spinner takes. */
   buttonSize: number;
-  logoWidth: number;
+  /** Null where the zap overlay shows the logo right beside it. */
+  logoWidth: number | null;
   showsSpinner: boolean;
 }
 
@@ -27,6 +34,7 @@ export function VideoStatus({ buttonSize, logoWidth, showsSpinner }: VideoStatus
   // A paused live stream is closed, so the engine keeps no frame.
   const hasPicture =
     status === 'playing' || status === 'buffering' || (status === 'paused' && !live);
+  const captionKey = CAPTION_KEYS[status];
   const centreOffset = buttonSize / 2 + spacing.md;
 
   return (
@@ -37,7 +45,7 @@ export function VideoStatus({ buttonSize, logoWidth, showsSpinner }: VideoStatus
           fadeTo={fixedColors.black}
           style={StyleSheet.absoluteFill}
         >
-          {status !== 'failed' && (
+          {status !== 'failed' && logoWidth !== null && (
             <ItemLogo width={logoWidth} style={[styles.logo, { marginBottom: centreOffset }]} />
           )}
         </TintGradient>
@@ -52,13 +60,14 @@ export function VideoStatus({ buttonSize, logoWidth, showsSpinner }: VideoStatus
           />
         </View>
       )}
-      {status === 'reconnecting' && (
+      {captionKey && (
         <AppText
           variant="detailText"
+          align="center"
           aria-live="polite"
           style={[styles.caption, { marginTop: centreOffset }]}
         >
-          {translate('player.status.reconnecting')}
+          {translate(captionKey)}
         </AppText>
       )}
     </View>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { usePlaybackState } from '@/features/now-playing/use-now-playing';
+import { useHasPlaybackFailed } from '@/features/now-playing/use-now-playing';
 import { spacing } from '@/theme/metrics';
 
 import { usePlayerContent } from '../content/player-content';
@@ -17,7 +17,7 @@ export function InlineVideo({ layout }: { layout: 'portrait' | 'pane' }): ReactN
   const frameStyle = useVideoFrameStyle(layout);
   const visibility = useControlsVisibility();
   const isOverlayVisible = useIsZapOverlayVisible();
-  const hasFailed = usePlaybackState(({ status }) => status === 'failed');
+  const hasFailed = useHasPlaybackFailed();
 
   return (
     <VideoSurface
@@ -27,7 +27,9 @@ export function InlineVideo({ layout }: { layout: 'portrait' | 'pane' }): ReactN
       controls={
         <View style={styles.header}>
           <LeaveButton variant="scrim" />
-          <View style={[styles.buttons, hasFailed && styles.stackedButtons]}>
+          <View
+            style={[styles.buttons, hasFailed && layout === 'portrait' && styles.stackedButtons]}
+          >
             <LastChannelButton variant="scrim" />
             <MoreButton variant="scrim" />
           </View>

@@ -1,25 +1,20 @@
-import { StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePaneFrame } from '@/features/now-playing/use-pane-frame';
 import { radii } from '@/theme/metrics';
 
 import { getVideoHeight, showsVideo, type PlayerLayout } from '../layouts/player-layout';
+import { usePortraitVideoHeight } from './use-portrait-video-height';
 
 /** The absolute position of the video. The engine's view and the controls on it both use it. */
 export function useVideoFrameStyle(layout: PlayerLayout): ViewStyle {
-  const window = useWindowDimensions();
+  const portraitHeight = usePortraitVideoHeight();
   const insets = useSafeAreaInsets();
   const pane = usePaneFrame();
 
   if (layout === 'portrait') {
-    return {
-      position: 'absolute',
-      left: 0,
-      right: 0,
-      top: insets.top,
-      height: getVideoHeight(window),
-    };
+    return { position: 'absolute', left: 0, right: 0, top: insets.top, height: portraitHeight };
   }
   if (layout === 'pane' && pane) {
     const size = { width: pane.width, height: getVideoHeight(pane) };

@@ -1,7 +1,15 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import Animated, { FadeIn, FadeOut, LayoutAnimationConfig } from 'react-native-reanimated';
 
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { usePlaybackState } from '@/features/now-playing/use-now-playing';
 import { translate } from '@/locales/translate';
 
@@ -14,12 +22,10 @@ import { FailurePanel } from '../status/failure-panel';
 import { VideoStatus } from '../status/video-status';
 
 const FADE_DURATION_MS = 150;
+const CORNER_BUTTON_INSET = 48;
 const LOGO_WIDTHS = { compact: 96, regular: 150 };
-// Keeps the failure text clear of the corner buttons, and of the full-screen header at 200% text.
-const FAILURE_INSETS = {
-  compact: { paddingHorizontal: 48 },
-  regular: { paddingHorizontal: 48, paddingTop: 92, paddingBottom: 24 },
-};
+// In a lower window the regular logo would reach the full-screen header.
+const MIN_REGULAR_LOGO_HEIGHT = 600;
 
 interface VideoSurfaceProps {
   variant: 'compact' | 'regular';
@@ -41,6 +47,8 @@ export function VideoSurface({
 }: VideoSurfaceProps): ReactNode {
   const failure = usePlaybackState((state) => state.failure);
   const levelActions = useLevelActions();
+  const isLargeText = useIsLargeText();
+  const isLow = useWindowDimensions().height < MIN_REGULAR_LOGO_HEIGHT || variant === 'compact';
   const { isVisible } = visibility;
 
   return (
@@ -49,7 +57,7 @@ export function VideoSurface({
       <SwipeArea style={style}>
         <VideoStatus
           buttonSize={TRANSPORT_SIZES[variant].playSize}
-          logoWidth={LOGO_WIDTHS[variant]}
+          logoWidth={isLow && overlay ? null : LOGO_WIDTHS[isLow ? 'compact' : 'regular']}
           showsSpinner={!isVisible}
         />
         <Pressable
@@ -62,8 +70,12 @@ export function VideoSurface({
           {...levelActions}
         />
         {failure && (
-          <View style={[StyleSheet.absoluteFill, FAILURE_INSETS[variant]]}>
-            <FailurePanel failure={failure} />
+          <View style={[StyleSheet.absoluteFill, variant === 'regular' && styles.failureInsets]}>
+            <FailurePanel
+              failure={failure}
+              textInset={CORNER_BUTTON_INSET}
+              isCompact={variant === 'compact' || isLargeText}
+            />
           </View>
         )}
         {isVisible && (
@@ -90,5 +102,7 @@ export function VideoSurface({
 }
 
 const styles = StyleSheet.create({
+  // Keeps the failure text clear of the full-screen header at 200% text.
+  failureInsets: { paddingTop: 92, paddingBottom: 24 },
   transport: { ...StyleSheet.absoluteFill, justifyContent: 'center', pointerEvents: 'box-none' },
 });
