@@ -1,5 +1,4 @@
-// Hermes has no TextDecoder, and this one is two to three times as fast there as Expo's.
-import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 
 import { ReceiverError } from '../receiver-error';
 
@@ -8,20 +7,19 @@ const MAX_RESPONSE_BYTES = 64 * 1024 * 1024;
 
 /**
  * `response.text()` cannot enforce the limit, and on Android it never settles when the body is cut
- * off. Each chunk is decoded while the next one is in transit.
+ * off. Hermes has no TextDecoder, and Expo's is two to three times slower than this library.
  */
 export async function readText(response: Response): Promise<string> {
   assertWithinLimit(Number(response.headers.get('Content-Length')));
-  const decoder = new TextDecoder();
-  const parts: string[] = [];
+  const chunks: Uint8Array[] = [];
   let byteCount = 0;
   await readChunks(response, (chunk) => {
     byteCount += chunk.length;
     assertWithinLimit(byteCount);
-    parts.push(decoder.decode(chunk, { stream: true }));
+    chunks.push(chunk);
     return false;
   });
-  return parts.join('') + decoder.decode();
+  return utf8toStringLoose(concatenateChunks(chunks));
 }
 
 /** Reads until `isEnough` holds, the body ends, the connection breaks or the timeout passes. */
