@@ -41,7 +41,6 @@ export function useSavedPositions(): ReadonlyMap<string, SavedPosition> {
     queryKey: SAVED_POSITIONS_QUERY_KEY,
     queryFn: () => database.all<SavedPosition>(`${SELECT_POSITIONS} ORDER BY updated_at_ms DESC`),
     select: indexBySourceId,
-    networkMode: 'always',
   });
   return data ?? NO_POSITIONS;
 }

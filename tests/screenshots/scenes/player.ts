@@ -5,7 +5,7 @@ import {
   revealControls,
   waitForMotion,
 } from '../../e2e/support/player-steps';
-import { closeSheet, pressButton, rotateToLandscape } from '../player-scene-steps';
+import { closeSheet, pressButton, rotateToLandscape, waitForMessage } from '../player-scene-steps';
 import type { Scene } from '../scene';
 
 export const scenes: Scene[] = [
@@ -88,6 +88,7 @@ export const scenes: Scene[] = [
       await app.page.clock.install();
       await app.page.clock.pauseAt(Date.now() + 5000);
       await pressButton(app, 'player.tools.aspect');
+      await waitForMessage(app, 'player.aspect.fill');
       await capture('aspect');
     },
   },

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { router, useIsFocused, useRoute } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
-import { Screen } from '@/components/screen';
+import { ALL_EDGES, Screen } from '@/components/screen';
 import { StackHeader } from '@/components/stack-header';
 import { useDatabase } from '@/database/database-context';
 import { useNowPlayingRuntime } from '@/features/now-playing/now-playing-context';
@@ -44,7 +44,7 @@ export function ChannelLinkScreen(): ReactNode {
   }, [item, isFocused, hasUnsavedChanges, store]);
 
   return (
-    <Screen edges={['top', 'bottom', 'left', 'right']}>
+    <Screen edges={ALL_EDGES}>
       {(problem ?? isError) && (
         <>
           <StackHeader title={translate('player.deepLink.title')} />

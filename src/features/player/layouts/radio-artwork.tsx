@@ -15,8 +15,13 @@ import { FailurePanel } from '../status/failure-panel';
 const RING_DIAMETERS = [240, 320, 400];
 const LOGO_WIDTH = 200;
 
+interface RadioArtworkProps {
+  isCompact: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
 /** The station's logo card. It takes the swipes, and shows a failure in place of the logo. */
-export function RadioArtwork({ style }: { style: StyleProp<ViewStyle> }): ReactNode {
+export function RadioArtwork({ isCompact, style }: RadioArtworkProps): ReactNode {
   const { title, subtitle } = usePlayerContent();
   const failure = usePlaybackState((state) => state.failure);
   const levelActions = useLevelActions();
@@ -25,7 +30,7 @@ export function RadioArtwork({ style }: { style: StyleProp<ViewStyle> }): ReactN
     <SwipeArea style={[styles.card, style]}>
       {failure ? (
         <View style={styles.failure}>
-          <FailurePanel failure={failure} isCompact textInset={spacing.md} />
+          <FailurePanel failure={failure} isCompact={isCompact} textInset={spacing.md} />
         </View>
       ) : (
         <View

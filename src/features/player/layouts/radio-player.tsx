@@ -16,7 +16,7 @@ import { RadioDetails } from './radio-details';
 const ARTWORK_HEIGHT_RATIO = 0.355;
 const MAX_ARTWORK_HEIGHT = 400;
 const MIN_STACKED_HEIGHT = 560;
-const MIN_NEXT_EVENT_HEIGHT = 700;
+const MIN_REGULAR_HEIGHT = 700;
 const HEADER_SIDE_WIDTH = 88;
 // The name shares one line with three buttons.
 const MAX_HEADER_SCALE = 1.3;
@@ -32,6 +32,7 @@ export function RadioPlayer({ area, style }: RadioPlayerProps): ReactNode {
   const isLargeText = useIsLargeText();
   const hasFailed = useHasPlaybackFailed();
   const isSideBySide = area.width > area.height && area.height < MIN_STACKED_HEIGHT;
+  const isCompact = area.height < MIN_REGULAR_HEIGHT || isLargeText;
   const artworkHeight = Math.min(area.height * ARTWORK_HEIGHT_RATIO, MAX_ARTWORK_HEIGHT);
 
   return (
@@ -61,6 +62,7 @@ export function RadioPlayer({ area, style }: RadioPlayerProps): ReactNode {
       </View>
       <View style={[styles.body, isSideBySide ? styles.row : styles.column]}>
         <RadioArtwork
+          isCompact={isCompact}
           style={
             isSideBySide
               ? styles.sideArtwork
@@ -68,7 +70,7 @@ export function RadioPlayer({ area, style }: RadioPlayerProps): ReactNode {
           }
         />
         <RadioDetails
-          showsNextEvent={area.height >= MIN_NEXT_EVENT_HEIGHT && !isLargeText}
+          showsNextEvent={!isCompact}
           style={
             isSideBySide ? styles.sideDetails : [styles.bottomDetails, !hasFailed && styles.growing]
           }

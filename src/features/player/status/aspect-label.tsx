@@ -2,8 +2,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { useNowPlaying } from '@/features/now-playing/use-now-playing';
+import { useNowPlayingRuntime } from '@/features/now-playing/now-playing-context';
 import { translate } from '@/locales/translate';
+import type { AspectMode } from '@/services/engines';
 import { fixedColors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
 
@@ -11,23 +12,28 @@ const LABEL_DURATION_MS = 1000;
 
 /** Names the aspect for a moment after each change. */
 export function AspectLabel(): ReactNode {
-  const selectedAspect = useNowPlaying((state) => state.selectedAspect);
-  const [announcedAspect, setAnnouncedAspect] = useState(selectedAspect);
-  const [isVisible, setIsVisible] = useState(false);
-  if (selectedAspect !== announcedAspect) {
-    setAnnouncedAspect(selectedAspect);
-    setIsVisible(true);
-  }
+  const { store } = useNowPlayingRuntime();
+  const [aspectMode, setAspectMode] = useState<AspectMode | null>(null);
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(false), LABEL_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [selectedAspect]);
+    let lastAspect = store.getState().selectedAspect;
+    return store.subscribe(() => {
+      const { selectedAspect } = store.getState();
+      if (selectedAspect !== lastAspect) setAspectMode(selectedAspect);
+      lastAspect = selectedAspect;
+    });
+  }, [store]);
 
-  if (!isVisible || !selectedAspect) return null;
+  useEffect(() => {
+    if (!aspectMode) return;
+    const timer = setTimeout(() => setAspectMode(null), LABEL_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [aspectMode]);
+
+  if (!aspectMode) return null;
   return (
     <View style={styles.label} aria-live="polite">
-      <AppText variant="headingSmall">{translate(`player.aspect.${selectedAspect}`)}</AppText>
+      <AppText variant="headingSmall">{translate(`player.aspect.${aspectMode}`)}</AppText>
     </View>
   );
 }

@@ -6,12 +6,14 @@ import { LinkButton } from '@/components/link-button';
 import { useNowPlayingRuntime } from '@/features/now-playing/now-playing-context';
 import { translate } from '@/locales/translate';
 import type { PlaybackFailure } from '@/playback/playback-state';
-import { MAX_OVERLAY_WIDTH, spacing } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 
 import { usePlayerContent } from '../content/player-content';
 import { describeFailure } from './describe-failure';
 import { FailureActions } from './failure-actions';
 import { TunableChannelsLink, TunerHolders } from './tuner-conflict';
+
+const MAX_MESSAGE_WIDTH = 500;
 
 interface FailurePanelProps {
   failure: PlaybackFailure;
@@ -72,5 +74,5 @@ const styles = StyleSheet.create({
   // With large text only the explanation scrolls, so that Retry and Next stay in view.
   scroller: { flexGrow: 0 },
   explanation: { alignItems: 'center', paddingBottom: spacing.xs },
-  message: { gap: spacing.xs, maxWidth: MAX_OVERLAY_WIDTH },
+  message: { gap: spacing.xs, maxWidth: MAX_MESSAGE_WIDTH },
 });
