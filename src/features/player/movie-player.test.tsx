@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { TEST_LOGIN } from '../../../dev/test-logins';
 import { setAppState } from '../../../tests/support/app-state';
+import { flushPromises } from '../../../tests/support/platform';
 import {
   getTimelineText,
   launchAndPlay,
@@ -117,7 +118,8 @@ describe('a recording', () => {
     const { engine } = await launchAndPlay(TITLE, { url, windowSize: 'tablet' });
     act(() => engine.advanceTime(20_000));
 
-    await act(() => pressCard(TITLE));
+    await pressCard(TITLE);
+    await act(flushPromises);
 
     expect(getTimelineText()).toBe('0:20 of 1:48:00');
     expect(engine.requests).toHaveLength(1);
