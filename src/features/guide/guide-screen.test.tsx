@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { createChannel } from '../../../dev/receiver/lineup/entries';
@@ -266,6 +266,18 @@ describe('the guide', () => {
     await findCell(/^Film/);
 
     expect(screen.getByLabelText('Aurora', HIDDEN)).toHaveStyle({ height });
+  });
+
+  it('shows the name of a channel only when it has no picon', async () => {
+    await launchGuide();
+
+    await findCell(/, Valley Local, .*on now$/);
+
+    const getTile = (name) => within(screen.getByLabelText(name, HIDDEN));
+    expect(getTile('Valley Local').getByText('Valley Local', HIDDEN)).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(getTile('Aurora One HD').queryByText('Aurora One HD', HIDDEN)).not.toBeOnTheScreen(),
+    );
   });
 
   it('asks for a receiver when there is none', async () => {

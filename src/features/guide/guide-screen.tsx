@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
-import { Screen } from '@/components/screen';
+import { ALL_EDGES, Screen } from '@/components/screen';
 import { StackHeader } from '@/components/stack-header';
 import type { Bouquet } from '@/enigma2/types';
 import { BouquetsPlaceholder } from '@/features/channels/bouquets-placeholder';
@@ -16,8 +16,6 @@ import { translate } from '@/locales/translate';
 
 import { GuideBrowser } from './guide-browser';
 import { useGuideClock } from './use-guide-clock';
-
-const SCREEN_EDGES = ['top', 'right', 'bottom', 'left'] as const;
 
 const parametersSchema = z.object({
   bouquet: z.string().optional().catch(undefined),
@@ -44,14 +42,14 @@ export function GuideScreen(): ReactElement {
 
   if (receiverId === null || !bouquet || !clock) {
     return (
-      <Screen edges={SCREEN_EDGES}>
+      <Screen edges={ALL_EDGES}>
         <StackHeader title={translate('guide.title')} />
         <BouquetsPlaceholder kind={kind} result={results[kind]} />
       </Screen>
     );
   }
   return (
-    <Screen edges={SCREEN_EDGES}>
+    <Screen edges={ALL_EDGES}>
       <GuideBrowser
         key={clock.timeline.startMs}
         receiverId={receiverId}

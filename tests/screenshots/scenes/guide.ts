@@ -8,6 +8,7 @@ import { getCell, openGuide, scrollGuideBy, waitForWindows } from '../../e2e/sup
 import type { PreviewApp } from '../../e2e/support/preview-app';
 import type { Scene } from '../scene';
 
+const EVERY_WEEKDAY_MASK = 0b1111111;
 const LONG_TITLE = 'The Extraordinarily Long Journey of the Harbour Inspector (Part 12 of 24)';
 
 const unusualLineup: Lineup = {
@@ -94,6 +95,40 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'guide-repeating-timer',
+    async run(app, capture) {
+      await openGuide(app);
+      await getCell(app, /^Night of the Lynx/).click();
+      await app.getControl('button', 'timers.record').click();
+      await app.getControl('button', 'timers.cancel.waiting').waitFor();
+      for (const timer of app.receiver.getTimers()) timer.weekdayMask = EVERY_WEEKDAY_MASK;
+
+      await app.open('/guide');
+      const state = app.translate('timers.state.waiting');
+      await getCell(app, new RegExp(`^Night of the Lynx.*${state}`)).click();
+      await app.getControl('button', 'timers.cancel.waiting').click();
+      const confirmButton = app.getControl('button', 'timers.confirmations.shared.confirm');
+      await confirmButton.waitFor();
+      await capture('confirmation');
+
+      app.receiver.injectFault('timerdelete', { kind: 'status', status: 500 });
+      await confirmButton.click();
+      await app.page.getByText(app.translate('timers.cancelFailed')).waitFor();
+      await capture('cancel-failed');
+    },
+  },
+  {
+    name: 'guide-portrait',
+    variantNames: ['tablet'],
+    async run(app, capture) {
+      await app.setDevice('portraitTablet');
+      await openGuide(app);
+      await getCell(app, /^The Harbour Inspector/).waitFor();
+      await waitForWindows(app);
+      await capture('now');
+    },
+  },
+  {
     name: 'guide-states',
     async run(app, capture) {
       const releaseWindows = app.receiver.injectFault('epgmulti', { kind: 'hold' });
@@ -115,6 +150,7 @@ export const scenes: Scene[] = [
       await app.receiver.stop();
       await app.open('/guide');
       await app.getControl('button', 'common.retry').waitFor();
+      await waitForWindows(app);
       await capture('offline-cached');
       await selectDay(app, 3);
       await app.page.getByText(app.translate('guide.notLoaded')).first().waitFor();
@@ -138,6 +174,9 @@ export const scenes: Scene[] = [
       await closeSheet(app);
       await openRunningEvent(app, 'Talk');
       await capture('not-recordable');
+      await closeSheet(app);
+      await getCell(app, new RegExp(`^${app.translate('timers.noInformation')}`)).click();
+      await capture('no-information');
       await closeSheet(app);
       await openBouquets(app);
       await app.page.getByRole('radio', { name: 'Cams' }).click();

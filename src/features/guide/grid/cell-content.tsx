@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { SkeletonBlock } from '@/components/skeleton-block';
 import type { ActiveTimer } from '@/features/timers/event-timer';
-import { TimerIcon } from '@/features/timers/timer-icon';
-import { formatTime, formatTimeRange } from '@/locales/format-date';
 import { spacing } from '@/theme/metrics';
 
 import type { GuideCell } from '../guide-cells';
+import { CellTimes } from './cell-times';
 import { getCellTitle } from './describe-cell';
+import { CELL_PADDING } from './grid-metrics';
 
 interface CellContentProps {
   cell: GuideCell;
@@ -47,28 +47,19 @@ export function CellContent({ cell, timer, isCurrent, isDimmed }: CellContentPro
       >
         {getCellTitle(cell)}
       </AppText>
-      <View style={styles.timeLine}>
-        {timer && <TimerIcon timer={timer} />}
-        <AppText
-          variant="captionText"
-          color={isCurrent && !isDimmed ? 'textSecondary' : 'textTertiary'}
-          numberOfLines={1}
-          style={styles.time}
-        >
-          {isCurrent ? formatTimeRange(event.startMs, event.endMs) : formatTime(event.startMs)}
-        </AppText>
-      </View>
+      <CellTimes
+        event={event}
+        timer={timer}
+        showsEndTime={isCurrent}
+        color={isCurrent && !isDimmed ? 'textSecondary' : 'textTertiary'}
+      />
     </View>
   );
 }
 
-const padding = { paddingLeft: 10, paddingRight: spacing.xs };
-
 const styles = StyleSheet.create({
-  skeleton: { ...padding, gap: spacing.sm },
-  gap: padding,
-  event: { ...padding, gap: 1 },
+  skeleton: { ...CELL_PADDING, gap: spacing.sm },
+  gap: CELL_PADDING,
+  event: { ...CELL_PADDING, gap: 1 },
   title: { fontSize: 14 },
-  timeLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  time: { flexShrink: 1 },
 });

@@ -16,7 +16,7 @@ import { getChannelTint } from '@/theme/tints';
 import type { GuideCell } from '../guide-cells';
 import { CellContent } from './cell-content';
 import { getCellLabel } from './describe-cell';
-import { MIN_TEXT_CELL_WIDTH } from './grid-metrics';
+import { useGridMetrics } from './grid-metrics';
 
 const CORNER_RADIUS = radii.cell;
 const TINT_OPACITY = 0.6;
@@ -54,18 +54,19 @@ export function GridCell({
 }: GridCellProps): ReactElement {
   const styles = useStyles();
   const { scheme } = useTheme();
+  const { minTextCellWidth } = useGridMetrics();
   const isCurrent = elapsedWidth !== null;
   const isHighlighted = isCurrent && !isDimmed;
   const tint = getChannelTint(channel.name);
   // Follows the viewport's left edge until only its corners remain. A transform would clip the
-  // title instead of truncating it.
+  // title instead of truncating it. The style changes for at most one cell per row and frame.
   const frameStyle = useAnimatedStyle(() => {
     const hiddenWidth = Math.max(0, scrollX.get() - x);
     const inset = width - hiddenWidth > CORNER_RADIUS ? hiddenWidth : 0;
     return { left: x + inset, width: width - inset };
   });
   const contentStyle = useAnimatedStyle(() => ({
-    opacity: x + width - scrollX.get() < MIN_TEXT_CELL_WIDTH ? 0 : 1,
+    opacity: x + width - scrollX.get() < minTextCellWidth ? 0 : 1,
   }));
 
   return (
@@ -85,7 +86,7 @@ export function GridCell({
             style={styles.tint}
           />
         )}
-        {width >= MIN_TEXT_CELL_WIDTH ? (
+        {width >= minTextCellWidth ? (
           <Animated.View style={contentStyle}>
             <CellContent cell={cell} timer={timer} isCurrent={isCurrent} isDimmed={isDimmed} />
           </Animated.View>

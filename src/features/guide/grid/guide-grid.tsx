@@ -2,6 +2,7 @@ import type { ReactElement, RefObject } from 'react';
 import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
+import { EDGE_FADE_SIZE, EdgeFade } from '@/components/edge-fade';
 import type { Channel } from '@/enigma2/types';
 import type { ReadyResult } from '@/features/receivers/use-cached-receiver-query';
 import { useActiveTimers } from '@/features/timers/use-active-timers';
@@ -60,6 +61,7 @@ export function GuideGrid({
       <Animated.ScrollView
         testID="guide-channel-scroll"
         onScroll={handleScroll}
+        contentContainerStyle={styles.content}
         refreshControl={
           <RefreshControl
             refreshing={result.isRefreshing}
@@ -103,8 +105,12 @@ export function GuideGrid({
           </TimeScrollView>
         </View>
       </Animated.ScrollView>
+      <EdgeFade edge="bottom" />
     </>
   );
 }
 
-const styles = StyleSheet.create({ columns: { flexDirection: 'row' } });
+const styles = StyleSheet.create({
+  content: { paddingBottom: EDGE_FADE_SIZE },
+  columns: { flexDirection: 'row' },
+});

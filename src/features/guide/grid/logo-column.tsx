@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/touchable';
 import type { Channel } from '@/enigma2/types';
-import { ChannelLogo } from '@/features/channels/channel-logo';
 import { radii } from '@/theme/metrics';
 
+import { ChannelTile } from './channel-tile';
 import { CELL_GAP, LOGO_COLUMN_WIDTH, LOGO_MARGIN, LOGO_WIDTH } from './grid-metrics';
 import type { MountedRow } from './mounted-rows';
 
@@ -37,12 +37,7 @@ export function LogoColumn({
           onPress={() => onChannelPress(channel)}
           style={[styles.logo, { top, height: rowHeight - CELL_GAP }]}
         >
-          <ChannelLogo
-            receiverId={receiverId}
-            channel={channel}
-            isDimmed={isDimmed}
-            initialsSize={17}
-          />
+          <ChannelTile receiverId={receiverId} channel={channel} isDimmed={isDimmed} />
         </Touchable>
       ))}
     </View>

@@ -3,6 +3,7 @@ import { View, type AccessibilityActionEvent } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { AppText } from '@/components/app-text';
+import { EdgeFade } from '@/components/edge-fade';
 import { formatDayAndTime, formatTime } from '@/locales/format-date';
 import { translate } from '@/locales/translate';
 import { radii, spacing } from '@/theme/metrics';
@@ -11,11 +12,9 @@ import { createThemedStyles } from '@/theme/themed-styles';
 import { listSlotStarts, SLOT_MS } from '../guide-timeline';
 import type { GuideClock } from '../use-guide-clock';
 import { LOGO_COLUMN_WIDTH, useGridMetrics } from './grid-metrics';
+import { RulerMark } from './ruler-mark';
 import type { TimeScroll } from './use-time-scroll';
 
-const MARK_WIDTH = 200;
-// The ruler starts this far above the logos, so that a label at the cells' left edge is whole.
-const LABEL_OVERHANG = 28;
 const CHARACTER_WIDTH = 7;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -32,8 +31,7 @@ export function TimeRuler({ clock, timeScroll }: TimeRulerProps): ReactElement {
   const { scrollX, slotStartMs, mountedRange, scrollToTime } = timeScroll;
   const trackStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
 
-  const getLeft = (timeMs: number): number =>
-    (timeMs - timeline.startMs) * pointsPerMs - MARK_WIDTH / 2;
+  const getX = (timeMs: number): number => (timeMs - timeline.startMs) * pointsPerMs;
   const nowText = formatTime(nowMs);
   const pillClearance = nowText.length * CHARACTER_WIDTH * textScale + spacing.md;
   const labelTimesMs = listSlotStarts(mountedRange).filter(
@@ -57,47 +55,32 @@ export function TimeRuler({ clock, timeScroll }: TimeRulerProps): ReactElement {
     >
       <Animated.View
         aria-hidden
-        style={[
-          styles.track,
-          { width: (timeline.endMs - timeline.startMs) * pointsPerMs },
-          trackStyle,
-        ]}
+        style={[styles.track, { width: getX(timeline.endMs) }, trackStyle]}
       >
         {labelTimesMs.map((timeMs) => (
-          <View key={timeMs} style={[styles.mark, { left: getLeft(timeMs) }]}>
+          <RulerMark key={timeMs} x={getX(timeMs)} scrollX={scrollX}>
             <AppText variant="captionText" color="textSecondary">
               {formatTime(timeMs)}
             </AppText>
-          </View>
+          </RulerMark>
         ))}
-        <View style={[styles.mark, { left: getLeft(nowMs) }]}>
+        <RulerMark x={getX(nowMs)} scrollX={scrollX}>
           <View style={styles.stem} />
           <View style={styles.pill}>
             <AppText variant="captionText" color="actionText" weight="700">
               {nowText}
             </AppText>
           </View>
-        </View>
+        </RulerMark>
       </Animated.View>
+      <EdgeFade edge="right" />
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  ruler: {
-    marginLeft: LOGO_COLUMN_WIDTH - LABEL_OVERHANG,
-    paddingLeft: LABEL_OVERHANG,
-    overflow: 'hidden',
-  },
+  ruler: { paddingLeft: LOGO_COLUMN_WIDTH, overflow: 'hidden' },
   track: { flex: 1 },
-  mark: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    width: MARK_WIDTH,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   stem: {
     position: 'absolute',
     top: '50%',
