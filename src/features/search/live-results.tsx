@@ -29,6 +29,7 @@ interface LiveResultsProps {
   kind: BouquetKind;
   query: string;
   results: SearchResults;
+  emptyPanel: ReactElement;
 }
 
 function buildSection<Item>(title: string, items: Item[], buildRow: (item: Item) => Row): Row[] {
@@ -37,7 +38,13 @@ function buildSection<Item>(title: string, items: Item[], buildRow: (item: Item)
 }
 
 /** The channels and programmes of the TV or the Radio tab. */
-export function LiveResults({ receiverId, kind, query, results }: LiveResultsProps): ReactElement {
+export function LiveResults({
+  receiverId,
+  kind,
+  query,
+  results,
+  emptyPanel,
+}: LiveResultsProps): ReactElement {
   const { channels, programmes } = results[kind];
   const { eventsByService, nowMs } = results;
   const { playChannel } = usePlayerActions();
@@ -94,6 +101,7 @@ export function LiveResults({ receiverId, kind, query, results }: LiveResultsPro
     <>
       <ResultList
         query={query}
+        emptyPanel={emptyPanel}
         data={rows}
         isTruncated={Math.max(channels.length, programmes.length) > MAX_RESULT_COUNT}
         requests={results.liveRequests}

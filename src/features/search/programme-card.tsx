@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { MediaCard } from '@/components/media-card';
 import { ProgressBar } from '@/components/progress-bar';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { ChannelLogo } from '@/features/channels/channel-logo';
 import { getEventProgress } from '@/features/channels/event-timing';
 import { describeAirTime } from '@/features/timers/describe-air-time';
@@ -31,6 +32,7 @@ export function ProgrammeCard({
   isOffline,
   onPress,
 }: ProgrammeCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const airTime = describeAirTime(event, nowMs);
   const timerState = timer && translate(`timers.state.${timer.state}`);
 
@@ -47,14 +49,14 @@ export function ProgrammeCard({
       <AppText
         variant="headingSmall"
         color={isOffline ? 'textTertiary' : 'textPrimary'}
-        numberOfLines={2}
+        numberOfLines={isLargeText ? 4 : 2}
       >
         {event.title}
       </AppText>
       <AppText
         variant="detailText"
         color={isOffline ? 'textTertiary' : 'textSecondary'}
-        numberOfLines={1}
+        numberOfLines={isLargeText ? 2 : 1}
       >
         {channel.name}
       </AppText>

@@ -12,12 +12,14 @@ interface RecordingResultsProps {
   receiverId: string;
   query: string;
   results: SearchResults;
+  emptyPanel: ReactElement;
 }
 
 export function RecordingResults({
   receiverId,
   query,
   results: { recordings, nowMs },
+  emptyPanel,
 }: RecordingResultsProps): ReactElement {
   // Listing every directory spins up the receiver's disk, so only this tab does it.
   const fillRequest = useRecordingCacheFill(receiverId);
@@ -26,6 +28,7 @@ export function RecordingResults({
   return (
     <ResultList
       query={query}
+      emptyPanel={emptyPanel}
       data={recordings.slice(0, MAX_RESULT_COUNT)}
       isTruncated={recordings.length > MAX_RESULT_COUNT}
       requests={[fillRequest]}

@@ -1,12 +1,12 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ComponentProps, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { CardList } from '@/components/card-list';
+import { EdgeFade } from '@/components/edge-fade';
 import { NoticeBanner } from '@/components/notice-banner';
 import { SkeletonCards } from '@/components/skeleton-cards';
-import { StatusPanel } from '@/components/status-panel';
 import { describeReceiverError } from '@/features/receivers/describe-receiver-error';
 import { getErrorIcon } from '@/features/receivers/get-error-icon';
 import { isUnreachableError } from '@/features/receivers/receiver-status';
@@ -21,6 +21,7 @@ interface ResultListProps<Row> extends ComponentProps<typeof CardList<Row>> {
   isTruncated: boolean;
   /** The requests that can still add rows. */
   requests: ReceiverQueryResult<unknown>[];
+  emptyPanel: ReactElement;
 }
 
 function getRequestError(request: ReceiverQueryResult<unknown>): Error | null {
@@ -32,6 +33,7 @@ export function ResultList<Row>({
   query,
   isTruncated,
   requests,
+  emptyPanel,
   ...listProps
 }: ResultListProps<Row>): ReactElement {
   const failedRequests = requests.filter((request) => getRequestError(request) !== null);
@@ -44,52 +46,53 @@ export function ResultList<Row>({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
-  return (
-    <>
-      {error && (
-        <NoticeBanner
-          icon={getErrorIcon(error)}
-          {...describeReceiverError(error)}
-          {...(isUnreachableError(error) && { detail: translate('search.savedOnly') })}
-          action={{
-            label: translate('common.retry'),
-            onPress: () => failedRequests.forEach(({ refresh }) => refresh()),
-            isBusy: failedRequests.some(({ isRefreshing }) => isRefreshing),
-          }}
-          style={styles.banner}
-        />
-      )}
-      {listProps.data.length > 0 ? (
-        <CardList
-          {...listProps}
-          ref={listRef}
-          ListFooterComponent={
-            isTruncated ? (
-              <AppText variant="detailText" color="textTertiary" align="center" style={styles.note}>
-                {translate('search.moreResults')}
-              </AppText>
-            ) : null
-          }
-        />
-      ) : (
-        <NoResults query={query} isPending={isPending} />
-      )}
-    </>
-  );
-}
-
-function NoResults({ query, isPending }: { query: string; isPending: boolean }): ReactElement {
-  if (isPending) return <SkeletonCards />;
-  return (
-    <StatusPanel
-      icon="search-outline"
-      title={translate('search.empty', { query: query.trim() })}
-      message={translate('search.emptyHint')}
+  const hasRows = listProps.data.length > 0;
+  const banner = error ? (
+    <NoticeBanner
+      icon={getErrorIcon(error)}
+      {...describeReceiverError(error)}
+      {...(isUnreachableError(error) && { detail: translate('search.savedOnly') })}
+      action={{
+        label: translate('common.retry'),
+        onPress: () => failedRequests.forEach(({ refresh }) => refresh()),
+        isBusy: failedRequests.some(({ isRefreshing }) => isRefreshing),
+      }}
+      style={hasRows ? styles.bannerInList : styles.bannerAbovePanel}
     />
+  ) : null;
+
+  if (!hasRows) {
+    return (
+      <>
+        {banner}
+        {isPending ? <SkeletonCards /> : emptyPanel}
+      </>
+    );
+  }
+  return (
+    <View style={styles.list}>
+      <CardList
+        {...listProps}
+        ref={listRef}
+        // The banner scrolls with the rows, because the keyboard leaves them little room.
+        ListHeaderComponent={banner}
+        ListFooterComponent={
+          isTruncated ? (
+            <AppText variant="detailText" color="textTertiary" align="center" style={styles.note}>
+              {translate('search.moreResults')}
+            </AppText>
+          ) : null
+        }
+        bottomPadding={spacing.md}
+      />
+      <EdgeFade edge="bottom" />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: spacing.md, marginTop: spacing.md },
+  list: { flex: 1 },
+  bannerInList: { marginBottom: spacing.sm },
+  bannerAbovePanel: { marginHorizontal: spacing.md, marginTop: spacing.md },
   note: { padding: spacing.lg },
 });

@@ -5,6 +5,7 @@ import { Icon } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
 import { LinkButton } from '@/components/link-button';
 import { navigateBack } from '@/components/navigate-back';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { translate } from '@/locales/translate';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme-provider';
@@ -19,6 +20,7 @@ interface SearchFieldProps {
 export function SearchField({ query, onChange }: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.row}>
@@ -27,7 +29,7 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactElement
         <TextInput
           role="searchbox"
           aria-label={translate('search.field')}
-          placeholder={translate('search.placeholder')}
+          placeholder={translate(isLargeText ? 'search.field' : 'search.placeholder')}
           value={query}
           onChangeText={onChange}
           autoFocus

@@ -1,46 +1,32 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { z } from 'zod';
 
-import { Screen } from '@/components/screen';
+import { ALL_EDGES, Screen } from '@/components/screen';
 import { StatusPanel } from '@/components/status-panel';
 import { TabStrip } from '@/components/tab-strip';
 import { useActiveReceiverId } from '@/features/receivers/use-receivers';
-import { joinDetails } from '@/locales/join-details';
 import { translate } from '@/locales/translate';
 
 import { LiveResults } from './live-results';
+import { NoResults } from './no-results';
 import { RecordingResults } from './recording-results';
 import { SearchField } from './search-field';
-import { MAX_RESULT_COUNT } from './search-index';
-import { useSearchResults, type SearchResults } from './use-search-results';
-
-const tabSchema = z.enum(['tv', 'radio', 'movies']);
-type SearchTab = z.infer<typeof tabSchema>;
+import { buildTabLabel, findTabWithResults, searchTabSchema, type SearchTab } from './search-tabs';
+import { useSearchResults } from './use-search-results';
 
 export function SearchScreen(): ReactElement {
   const receiverId = useActiveReceiverId();
-  const initialTab = tabSchema.catch('tv').parse(useLocalSearchParams().kind);
+  const initialTab = searchTabSchema.catch('tv').parse(useLocalSearchParams().kind);
   if (receiverId === null) return <Redirect href="/" />;
 
   return (
-    <Screen edges={['top', 'left', 'right', 'bottom']}>
+    <Screen edges={ALL_EDGES}>
       <KeyboardAvoidingView behavior="padding" style={styles.content}>
         <SearchContent key={receiverId} receiverId={receiverId} initialTab={initialTab} />
       </KeyboardAvoidingView>
     </Screen>
   );
-}
-
-function buildTabLabel(tab: SearchTab, results: SearchResults): string {
-  const name = translate(`components.tabs.${tab}`);
-  const count =
-    tab === 'movies'
-      ? results.recordings.length
-      : results[tab].channels.length + results[tab].programmes.length;
-  if (count === 0) return name;
-  return joinDetails(name, count > MAX_RESULT_COUNT ? `${MAX_RESULT_COUNT}+` : String(count));
 }
 
 interface SearchContentProps {
@@ -63,7 +49,14 @@ function SearchContent({ receiverId, initialTab }: SearchContentProps): ReactEle
         />
       );
     }
-    const props = { receiverId, query, results };
+    const emptyPanel = (
+      <NoResults
+        query={query.trim()}
+        tabWithResults={findTabWithResults(results)}
+        onTabSelect={setTab}
+      />
+    );
+    const props = { receiverId, query, results, emptyPanel };
     if (tab === 'movies') return <RecordingResults {...props} />;
     return <LiveResults key={tab} kind={tab} {...props} />;
   }
@@ -72,7 +65,7 @@ function SearchContent({ receiverId, initialTab }: SearchContentProps): ReactEle
     <>
       <SearchField query={query} onChange={setQuery} />
       <TabStrip
-        tabs={tabSchema.options.map((key) => ({ key, label: buildTabLabel(key, results) }))}
+        tabs={searchTabSchema.options.map((key) => ({ key, label: buildTabLabel(key, results) }))}
         selectedKey={tab}
         onSelect={setTab}
       />

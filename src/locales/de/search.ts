@@ -8,8 +8,11 @@ export const search: typeof english = {
   programmes: 'Sendungen',
   idle: 'Sender und Aufnahmen suchen',
   idleHint: 'Gib einen Namen, eine Sendernummer oder den Titel einer Sendung ein.',
-  empty: 'Nichts gefunden für „%{query}“',
+  empty: 'Keine Treffer für „%{query}“',
   emptyHint: 'Prüfe die Schreibweise oder versuche es mit weniger Wörtern.',
+  emptyTab: 'Hier gibt es nichts zu „%{query}“',
+  otherTabHint: 'Unter „%{tab}“ gibt es Treffer.',
+  showResults: 'Treffer anzeigen',
   moreResults: 'Es gibt weitere Treffer. Tippe weiter, um sie einzugrenzen.',
-  savedOnly: 'Die Suche nutzt nur gespeicherte Listen',
+  savedOnly: 'Nur gespeicherte Listen',
 };

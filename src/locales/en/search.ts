@@ -8,6 +8,9 @@ export const search = {
   idleHint: 'Type a name, a channel number or the title of a programme.',
   empty: 'Nothing found for “%{query}”',
   emptyHint: 'Check the spelling, or try fewer words.',
+  emptyTab: 'Nothing here for “%{query}”',
+  otherTabHint: 'There are results under %{tab}.',
+  showResults: 'Show results',
   moreResults: 'There are more results. Keep typing to narrow them down.',
-  savedOnly: 'Searching what is saved on this device',
+  savedOnly: 'Searching saved lists only',
 };

@@ -1,3 +1,4 @@
+import { generateLineup } from '../../../dev/receiver/lineup/generated-lineup';
 import { addReceiver } from '../../e2e/support/add-receiver';
 import { openSearch, typeQuery } from '../../e2e/support/channel-steps';
 import { getCard } from '../../e2e/support/player-steps';
@@ -24,7 +25,16 @@ export const scenes: Scene[] = [
       await app.page.getByRole('tab', { name: app.translate('components.tabs.movies') }).click();
       await getCard(app, 'Night of the Lynx').first().waitFor();
       await capture('recordings');
+      await typeQuery(app, 'cadenza');
+      await app.getControl('button', 'search.showResults').waitFor();
+      await capture('other-tab');
+      await app.getControl('button', 'search.showResults').click();
+      await getCard(app, 'Cadenza Classic').waitFor();
+      await capture('radio');
+      const releaseSearch = app.receiver.injectFault('epgsearch', { kind: 'hold' });
       await typeQuery(app, 'zeppelin');
+      await capture('loading');
+      releaseSearch();
       await app.page.getByText(app.translate('search.emptyHint')).waitFor();
       await capture('empty');
 
@@ -34,6 +44,18 @@ export const scenes: Scene[] = [
       await app.page.getByText(app.translate('search.savedOnly')).waitFor();
       await getCard(app, 'The Harbour Inspector').first().waitFor();
       await capture('offline');
+    },
+  },
+  {
+    name: 'search-many',
+    receiver: { lineup: generateLineup(1000) },
+    async run(app, capture) {
+      await addReceiver(app);
+      await openSearch(app);
+      await typeQuery(app, 'aurora');
+      await getCard(app, 'Aurora 1').first().waitFor();
+      await app.page.getByText(app.translate('search.moreResults')).scrollIntoViewIfNeeded();
+      await capture('more-results');
     },
   },
 ];
