@@ -8,7 +8,7 @@ const LARGER_UNITS = [
   { name: 'MB', sizeBytes: 1e6 },
 ];
 
-/** "3.4 GB", "41 GB" or "870 MB". */
+/** "3.4 GB", "41 GB" or "870 MB", with a no-break space. */
 export function formatSize(sizeBytes: number): string {
   // The factor keeps 999.7 MB from rounding to "1,000 MB".
   const unit = LARGER_UNITS.find((larger) => sizeBytes >= larger.sizeBytes * 0.9995) ?? KILOBYTE;
@@ -18,5 +18,5 @@ export function formatSize(sizeBytes: number): string {
     minimumFractionDigits: digitCount,
     maximumFractionDigits: digitCount,
   });
-  return `${text} ${unit.name}`;
+  return `${text}\u00a0${unit.name}`;
 }

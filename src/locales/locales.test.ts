@@ -68,11 +68,11 @@ describe('in English', () => {
   });
 
   it.each([
-    [0, '0 kB'],
-    [870e6, '870 MB'],
-    [999.7e6, '1.0 GB'],
-    [3.42e9, '3.4 GB'],
-    [41.2e9, '41 GB'],
+    [0, '0\u00a0kB'],
+    [870e6, '870\u00a0MB'],
+    [999.7e6, '1.0\u00a0GB'],
+    [3.42e9, '3.4\u00a0GB'],
+    [41.2e9, '41\u00a0GB'],
   ])('formats %d bytes as %s', (sizeBytes, expected) => {
     expect(formatSize(sizeBytes)).toBe(expected);
   });
@@ -86,7 +86,7 @@ describe('in German', () => {
   });
 
   it('formats a size with a decimal comma', () => {
-    expect(formatSize(3.42e9)).toBe('3,4 GB');
+    expect(formatSize(3.42e9)).toBe('3,4\u00a0GB');
   });
 
   it('formats the time left', () => {

@@ -31,7 +31,7 @@ export function describeAmount({ totalBytes }: Download, receivedBytes: number):
   if (totalBytes === null) return null;
   const total = formatSize(totalBytes);
   if (receivedBytes === 0) return total;
-  const unitSuffix = total.slice(total.lastIndexOf(' '));
+  const unitSuffix = total.slice(total.search(/\s\S+$/));
   const received = formatSize(receivedBytes).replace(unitSuffix, '');
   return translate('downloads.amount', { received, total });
 }

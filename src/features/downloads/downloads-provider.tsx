@@ -15,11 +15,6 @@ import { startProgressNotification } from './progress-notification';
 import { createDownloadQueue, type StorageShortage } from './queue/download-queue';
 import { DownloadsContext } from './use-downloads';
 
-/** Keeps the number and its unit on one line of a paragraph. */
-function formatUnbrokenSize(sizeBytes: number): string {
-  return formatSize(sizeBytes).replace(' ', '\u00a0');
-}
-
 export function DownloadsProvider({ children }: PropsWithChildren): ReactElement {
   const { downloadStorage, fileTransfer, network, notifications } = useServices();
   const database = useDatabase();
@@ -65,8 +60,8 @@ export function DownloadsProvider({ children }: PropsWithChildren): ReactElement
           onClose={() => setShortage(null)}
           title={translate('downloads.failures.notEnoughStorage.title')}
           message={translate('downloads.shortage', {
-            required: formatUnbrokenSize(shortage.requiredBytes),
-            free: formatUnbrokenSize(shortage.freeBytes),
+            required: formatSize(shortage.requiredBytes),
+            free: formatSize(shortage.freeBytes),
           })}
           confirmLabel={translate('common.ok')}
         />

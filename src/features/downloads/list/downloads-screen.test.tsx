@@ -129,7 +129,7 @@ describe('a running download', () => {
     await waitFor(() =>
       expect(services.notifications.visibleNotification).toMatchObject({
         title: 'Film',
-        body: '400 kB of 1.0 MB · 40%',
+        body: '400\u00a0kB of 1.0\u00a0MB · 40%',
       }),
     );
 
