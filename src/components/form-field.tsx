@@ -13,14 +13,11 @@ import { IconButton } from './icon-button';
 interface FormFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
   label: string;
-  hint?: string;
-  /** Replaces `hint`. */
   error?: string;
 }
 
 export function FormField({
   label,
-  hint,
   error,
   secureTextEntry = false,
   onFocus,
@@ -31,7 +28,6 @@ export function FormField({
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  const note = error ?? hint;
 
   return (
     <View style={styles.field}>
@@ -43,7 +39,7 @@ export function FormField({
       >
         <TextInput
           aria-label={label}
-          accessibilityHint={note}
+          accessibilityHint={error}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textTertiary}
@@ -71,15 +67,15 @@ export function FormField({
           />
         )}
       </View>
-      {note ? (
+      {error ? (
         <AppText
-          role={error ? 'alert' : undefined}
+          role="alert"
           aria-live="polite"
           variant="detailText"
-          color={error ? 'errorText' : 'textSecondary'}
+          color="errorText"
           style={styles.caption}
         >
-          {note}
+          {error}
         </AppText>
       ) : null}
     </View>

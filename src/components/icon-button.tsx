@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { fixedColors, type ColorToken } from '@/theme/colors';
-import { DISABLED_OPACITY, getHitSlop, radii } from '@/theme/metrics';
+import { getHitSlop, radii } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/themed-styles';
 
 import { Icon, type IconName } from './icon';
@@ -17,7 +17,6 @@ interface IconButtonProps {
   size?: number;
   iconSize?: number;
   color?: ColorToken;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -29,7 +28,6 @@ export function IconButton({
   size = 44,
   iconSize,
   color,
-  isDisabled = false,
   style,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
@@ -38,16 +36,9 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
-      disabled={isDisabled}
       hitSlop={getHitSlop(size)}
       onPress={onPress}
-      style={[
-        styles.disc,
-        styles[variant],
-        { width: size, height: size },
-        isDisabled && styles.disabled,
-        style,
-      ]}
+      style={[styles.disc, styles[variant], { width: size, height: size }, style]}
     >
       <Icon name={icon} size={iconSize ?? size / 2} color={color ?? defaultColor} />
     </Touchable>
@@ -62,5 +53,4 @@ const useStyles = createThemedStyles((colors) => ({
   scrim: { backgroundColor: fixedColors.scrim },
   translucent: { backgroundColor: fixedColors.translucentFill },
   filled: { backgroundColor: colors.actionFill },
-  disabled: { opacity: DISABLED_OPACITY },
 }));

@@ -8,6 +8,7 @@ import { AppText } from './app-text';
 import { Icon } from './icon';
 import { StatusDot } from './status-dot';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 // The subtitle's touch target extends over the title.
 const SUBTITLE_HIT_SLOP = { top: 26, bottom: 6, left: spacing.lg, right: spacing.sm };
@@ -19,6 +20,8 @@ interface TabHeaderProps extends PropsWithChildren {
 
 /** `children` are the trailing buttons. */
 export function TabHeader({ title, subtitle, children }: TabHeaderProps): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
@@ -36,9 +39,10 @@ export function TabHeader({ title, subtitle, children }: TabHeaderProps): ReactE
             <AppText
               variant="detailText"
               color="textSecondary"
-              numberOfLines={1}
+              numberOfLines={isLargeText ? 2 : 1}
               // The text ends with the status, which the dot's colour alone must not carry.
-              ellipsizeMode="middle"
+              // Android supports `middle` on one line only.
+              ellipsizeMode={isLargeText ? 'tail' : 'middle'}
               style={styles.subtitleText}
             >
               {subtitle.text}

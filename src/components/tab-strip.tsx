@@ -87,7 +87,13 @@ const useStyles = createThemedStyles((colors) => ({
   strip: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.separatorLine },
   scrollArea: { flex: 1 },
   tabs: { paddingLeft: spacing.xs, paddingRight: spacing.md },
-  tab: { minHeight: MIN_TOUCH_SIZE, maxWidth: 260, justifyContent: 'center', padding: spacing.md },
+  tab: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: 260,
+    justifyContent: 'center',
+    padding: spacing.md,
+  },
   underline: {
     position: 'absolute',
     right: spacing.md,
