@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import type { Browser } from 'playwright-core';
+import type { Browser, Locator } from 'playwright-core';
 
 import { launchBrowser } from '../e2e/support/browser';
 import { createPreviewApp, type PreviewApp } from '../e2e/support/preview-app';
@@ -46,13 +46,14 @@ async function captureScene(
   const { appearance, fontScale, ...options }: Variant = VARIANTS[variantName];
   const app = await createPreviewApp(browser, previewUrl, { ...options, receiver: scene.receiver });
 
-  async function capture(stateName: string): Promise<void> {
+  async function capture(stateName: string, subject?: Locator): Promise<void> {
     const outputPath = path.join(OUTPUT_DIRECTORY, variantName, `${scene.name}-${stateName}.png`);
     await app.page.waitForTimeout(TRANSITION_MS);
     if (fontScale) {
       await enlargeText(app.page, fontScale);
       await app.page.waitForTimeout(TRANSITION_MS);
     }
+    await subject?.scrollIntoViewIfNeeded();
     await app.page.screenshot({ path: outputPath });
     console.log(path.relative(process.cwd(), outputPath));
     for (const problem of await listControlProblems(app.page)) {

@@ -1,3 +1,5 @@
+import type { Locator } from 'playwright-core';
+
 import type { PreviewApp, PreviewOptions, ReceiverOptions } from '../e2e/support/preview-app';
 
 export interface Variant extends Required<Pick<PreviewOptions, 'device' | 'language'>> {
@@ -25,11 +27,14 @@ export const DEFAULT_VARIANT_NAMES: VariantName[] = [
   'large-text',
 ];
 
+/** `subject` is scrolled into view after the text has been enlarged. */
+type Capture = (stateName: string, subject?: Locator) => Promise<void>;
+
 /** A walk through the app that saves a picture with `capture` at each state. */
 export interface Scene {
   name: string;
   variantNames?: VariantName[];
   receiver?: ReceiverOptions;
   /** Starts on the first-run screen of a fresh installation. */
-  run(app: PreviewApp, capture: (stateName: string) => Promise<void>): Promise<void>;
+  run(app: PreviewApp, capture: Capture): Promise<void>;
 }

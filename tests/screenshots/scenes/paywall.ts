@@ -44,14 +44,17 @@ const paywallScene: Scene = {
     await capture('no-purchase');
 
     await app.getControl('button', 'premium.buy').click();
-    await app.page.getByText(app.translate('settings.premium.active'), { exact: true }).waitFor();
-    await capture('active-in-settings');
+    const activeLabel = app.page.getByText(app.translate('settings.premium.active'), {
+      exact: true,
+    });
+    await activeLabel.waitFor();
+    await capture('active-in-settings', activeLabel);
 
     await setBillingMode(app, 'timeout');
     await app.open('/settings');
     const checkedText = app.translate('settings.premium.checkedAt', { time: '' });
-    await app.page.getByText(checkedText).scrollIntoViewIfNeeded();
-    await capture('cached-in-settings');
+    await app.page.getByText(checkedText).waitFor();
+    await capture('cached-in-settings', activeLabel);
   },
 };
 

@@ -98,8 +98,7 @@ const editor: Scene = {
     await fillField(app, 'receiverEditor.away.webPort', String(webPort));
     await fillField(app, 'receiverEditor.away.streamPort', String(streamPort));
     await app.getControl('switch', 'receiverEditor.away.useHttps').click();
-    await app.page.getByText(app.translate('receiverEditor.awayAdvice')).scrollIntoViewIfNeeded();
-    await capture('away');
+    await capture('away', app.page.getByText(app.translate('receiverEditor.awayAdvice')));
 
     await runTest(app, 'receiverEditor.streamPortProblems.plainHttpOnly.title');
     await capture('two-addresses');
@@ -147,7 +146,7 @@ const wrongPassword: Scene = {
 
     await app.open();
     await waitForMessage(app, 'receiverEditor.save');
-    await capture('editor');
+    await capture('editor', app.page.locator('input:focus'));
 
     await app.getControl('button', 'common.close').click();
     await capture('banner');
