@@ -16,9 +16,11 @@ export function EmptyPane({ frame }: { frame: LayoutRectangle }): ReactNode {
   const { store } = useNowPlayingRuntime();
   const windowMode = useNowPlaying((state) => state.windowMode);
   const { x: left, y: top, width, height } = frame;
+  // The in-app window starts in the pane's lower half.
+  const paddingBottom = windowMode === 'inApp' ? height / 3 : undefined;
 
   return (
-    <View style={[styles.pane, { left, top, width, height }]}>
+    <View style={[styles.pane, { left, top, width, height, paddingBottom }]}>
       <Icon name="play-circle-outline" size={64} color="textTertiary" />
       <AppText variant="headingMedium" align="center">
         {translate(windowMode === 'off' ? 'player.pane.emptyTitle' : 'player.pane.windowTitle')}

@@ -70,7 +70,7 @@ export const player: typeof english = {
   sleepTimer: {
     title: 'Sleep-Timer',
     endOfProgramme: 'Am Ende dieser Sendung',
-    stopsAt: 'Endet um %{time}',
+    stopsAt: 'Stoppt um %{time}',
   },
   more: {
     programmeDetails: 'Details zur Sendung',

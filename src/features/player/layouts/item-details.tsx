@@ -37,7 +37,7 @@ export function ItemDetails({ width }: { width: number }): ReactNode {
       </View>
       {!isWide && heading}
       {live && !isLargeText && description !== '' && (
-        <AppText color="textSecondary" numberOfLines={2}>
+        <AppText color="textSecondary" numberOfLines={isWide ? 1 : 2}>
           {description}
         </AppText>
       )}

@@ -41,8 +41,9 @@ export function AspectLabel(): ReactNode {
 const styles = StyleSheet.create({
   label: {
     position: 'absolute',
-    top: '50%',
-    marginTop: -88,
+    // Above the play button at any text size.
+    bottom: '50%',
+    marginBottom: 42,
     alignSelf: 'center',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

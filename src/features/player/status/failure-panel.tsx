@@ -13,7 +13,7 @@ import { describeFailure } from './describe-failure';
 import { FailureActions } from './failure-actions';
 import { TunableChannelsLink, TunerHolders } from './tuner-conflict';
 
-const MAX_MESSAGE_WIDTH = 500;
+const MAX_MESSAGE_WIDTH = 460;
 
 interface FailurePanelProps {
   failure: PlaybackFailure;
