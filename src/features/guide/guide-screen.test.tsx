@@ -100,6 +100,9 @@ describe.each(RECEIVER_MODES)('the guide of a receiver in %s mode', (mode) => {
     await pressButton('Favourites, change bouquet');
     await pressByRole('radio', 'Music stations');
 
+    // The event spans two windows, and its cell is replaced when the earlier one loads last.
+    await findCell(/^Evening Standards/);
+    await waitForWindows();
     expect(await findCell(/^Evening Standards, Blue Hour Lounge, .*on now$/)).toBeOnTheScreen();
   });
 
