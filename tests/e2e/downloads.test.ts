@@ -15,7 +15,7 @@ testFlow('buys premium, downloads a recording and plays it offline', {}, async (
   await app.getControl('button', 'premium.buy').click();
 
   await openTab(app, 'downloads');
-  await app.page.getByText(/^2\.0 of .* MB · \d+%$/).waitFor();
+  await app.page.getByText(/^2\.0 of .*\sMB · \d+%$/).waitFor();
   await getDownloadButton(app, 'pause', TITLE).click();
   app.receiver.clearFaults();
   await getDownloadButton(app, 'resume', TITLE).click();
