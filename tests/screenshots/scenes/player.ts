@@ -83,6 +83,7 @@ export const scenes: Scene[] = [
       await playFromList(app, 'Terra Wild HD');
       await app.getControl('button', 'player.controls.showControls').waitFor();
       await app.swipe({ x: 280, y: 190 }, { x: 280, y: 90 }, () => capture('volume'));
+      await app.getControl('progressbar', 'player.levels.volume').waitFor({ state: 'hidden' });
       await revealControls(app);
       // Stops the timer that hides the aspect's name.
       await app.page.clock.install();
