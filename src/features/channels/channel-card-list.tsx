@@ -15,6 +15,7 @@ import { buildChannelRows, type ChannelRow } from './channel-rows';
 import { ChannelsPlaceholder } from './channels-placeholder';
 import { listNowNextEvents } from './event-timing';
 import { SubBouquetCard } from './sub-bouquet-card';
+import { useFollowedRow } from './use-followed-row';
 import { useNowNext } from './use-now-next';
 import { useUntunableServiceKeys } from './use-tuner-availability';
 
@@ -26,7 +27,7 @@ export interface ChannelListProps {
   onSubBouquetPress?: (subBouquet: Bouquet) => void;
   header?: ReactNode;
   bottomPadding?: number;
-  startsAtPlayingChannel?: boolean;
+  followsPlayingChannel?: boolean;
 }
 
 function isMarkerRow({ channel }: ChannelRow): boolean {
@@ -50,7 +51,7 @@ export function ChannelCardList({
   onSubBouquetPress,
   header,
   bottomPadding,
-  startsAtPlayingChannel = false,
+  followsPlayingChannel = false,
 }: ChannelListProps & { result: ReceiverQueryResult<Channel[]> }): ReactElement {
   const hasChannels =
     result.status === 'ready' && result.data.some(({ kind }) => kind !== 'marker');
@@ -65,8 +66,10 @@ export function ChannelCardList({
   const rows = hasChannels
     ? buildChannelRows(result.data, listing, onSubBouquetPress !== undefined)
     : [];
-  const [initialIndex] = useState(() =>
-    rows.findIndex(({ channel }) => channel.serviceRef === playingServiceRef),
+  const followedRowProps = useFollowedRow<ChannelRow>(
+    followsPlayingChannel
+      ? rows.findIndex(({ channel }) => channel.serviceRef === playingServiceRef)
+      : -1,
   );
 
   function handlePress(channel: Channel): void {
@@ -103,7 +106,7 @@ export function ChannelCardList({
         keyExtractor={getRowKey}
         getItemType={getRowType}
         isFullWidth={isMarkerRow}
-        initialScrollIndex={startsAtPlayingChannel && initialIndex > 0 ? initialIndex : undefined}
+        {...followedRowProps}
         ListHeaderComponent={
           <>
             {hasChannels && <ReceiverListBanner result={result} />}

@@ -19,7 +19,7 @@ export function BouquetChannels({ receiverId, bouquet }: BouquetChannelsProps): 
     <ChannelList
       receiverId={receiverId}
       bouquet={bouquet}
-      startsAtPlayingChannel
+      followsPlayingChannel
       bottomPadding={insets.bottom}
       onChannelPress={(selection) => store.play({ kind: 'channel', receiverId, ...selection })}
     />
