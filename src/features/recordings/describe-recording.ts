@@ -20,7 +20,7 @@ export function describeChannelAndDuration({ channelName, durationSec }: Recordi
 export function describeDayAndSize({ startedAtMs, sizeBytes }: Recording, nowMs: number): string {
   return joinDetails(
     startedAtMs === null ? null : formatDay(startedAtMs, nowMs),
-    sizeBytes === null ? null : preventLineBreaks(formatSize(sizeBytes)),
+    sizeBytes === null ? null : formatSize(sizeBytes),
   );
 }
 

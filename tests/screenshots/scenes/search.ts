@@ -54,8 +54,7 @@ export const scenes: Scene[] = [
       await openSearch(app);
       await typeQuery(app, 'aurora');
       await getCard(app, 'Aurora 1').first().waitFor();
-      await app.page.getByText(app.translate('search.moreResults')).scrollIntoViewIfNeeded();
-      await capture('more-results');
+      await capture('more-results', app.page.getByText(app.translate('search.moreResults')));
     },
   },
 ];
