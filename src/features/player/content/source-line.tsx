@@ -16,7 +16,10 @@ interface SourceLineProps {
   isPacked?: boolean;
 }
 
-/** "2 Terra Wild HD" with the LIVE badge, "Channel 2" where the title is its name, or a recording's channel and date. */
+/**
+ * "2 Terra Wild HD" with the LIVE badge, "Channel 2" where the title is the channel's name, or a
+ * recording's channel and date.
+ */
 export function SourceLine({
   color = 'textSecondary',
   isPacked = false,

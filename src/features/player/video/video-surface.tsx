@@ -24,7 +24,7 @@ import { VideoStatus } from '../status/video-status';
 const FADE_DURATION_MS = 150;
 const CORNER_BUTTON_INSET = 48;
 const LOGO_WIDTHS = { compact: 96, regular: 150 };
-// In a lower window the regular logo would reach the full-screen header.
+// In a shorter window the regular logo would reach the full-screen header.
 const MIN_REGULAR_LOGO_HEIGHT = 600;
 
 interface VideoSurfaceProps {
@@ -48,7 +48,8 @@ export function VideoSurface({
   const failure = usePlaybackState((state) => state.failure);
   const levelActions = useLevelActions();
   const isLargeText = useIsLargeText();
-  const isLow = useWindowDimensions().height < MIN_REGULAR_LOGO_HEIGHT || variant === 'compact';
+  const usesCompactLogo =
+    useWindowDimensions().height < MIN_REGULAR_LOGO_HEIGHT || variant === 'compact';
   const { isVisible } = visibility;
 
   return (
@@ -57,7 +58,9 @@ export function VideoSurface({
       <SwipeArea style={style}>
         <VideoStatus
           buttonSize={TRANSPORT_SIZES[variant].playSize}
-          logoWidth={isLow && overlay ? null : LOGO_WIDTHS[isLow ? 'compact' : 'regular']}
+          logoWidth={
+            usesCompactLogo && overlay ? null : LOGO_WIDTHS[usesCompactLogo ? 'compact' : 'regular']
+          }
           showsSpinner={!isVisible}
         />
         <Pressable
