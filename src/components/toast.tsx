@@ -6,13 +6,13 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { AccessibilityInfo, Platform, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { fixedColors } from '@/theme/colors';
-import { MAX_OVERLAY_WIDTH, radii, spacing } from '@/theme/metrics';
+import { breakpoints, MAX_OVERLAY_WIDTH, radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/themed-styles';
 
 import { AppText } from './app-text';
@@ -53,9 +53,10 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 function ToastOverlay({ toast }: { toast: Toast }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isNarrowWindow = useWindowDimensions().width < breakpoints.twoColumns;
   const content = (
     <View style={[styles.host, { top: insets.top + 2 }]}>
-      <Animated.View entering={FadeIn} style={styles.toast}>
+      <Animated.View entering={FadeIn} style={[styles.toast, isNarrowWindow && styles.fullWidth]}>
         {toast.icon && <Icon name={toast.icon} size={24} />}
         <AppText weight="600" style={styles.message}>
           {toast.message}
@@ -87,9 +88,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     pointerEvents: 'none',
   },
-  // Covers a phone's header entirely; a smaller toast would leave half of its title.
   toast: {
-    width: '100%',
     minHeight: 58,
     maxWidth: MAX_OVERLAY_WIDTH,
     flexDirection: 'row',
@@ -103,5 +102,7 @@ const useStyles = createThemedStyles((colors) => ({
       { offsetX: 0, offsetY: 4, blurRadius: 16, spreadDistance: -4, color: fixedColors.backdrop },
     ],
   },
+  // Covers a phone's header entirely; a smaller toast would leave half of its title.
+  fullWidth: { width: '100%' },
   message: { flexShrink: 1 },
 }));

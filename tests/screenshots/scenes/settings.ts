@@ -12,6 +12,7 @@ const settingsScene: Scene = {
     await app.getControl('tab', 'components.tabs.tv').click();
     await addReceiver(app);
     await openSettings(app);
+    await app.getControl('heading', 'settings.quality.title').waitFor();
     await capture('top');
 
     await clickSettingRow(app, 'settings.playback.subtitleLanguage');
