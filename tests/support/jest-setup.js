@@ -9,3 +9,6 @@ jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').
 
 // Otherwise `waitFor` fast-forwards the test clock while it waits for a real socket.
 process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';
+
+// Beside Node's Buffer, @exodus/bytes takes Expo's TextDecoder for a complete, native one.
+globalThis.TextDecoder = require('node:util').TextDecoder;

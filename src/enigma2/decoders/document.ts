@@ -84,11 +84,10 @@ function readCommandResult(document: ReceiverDocument): z.infer<typeof commandRe
 }
 
 function parseJsonObject(text: string): Record<string, unknown> {
-  // This also removes a byte order mark, which JSON.parse rejects.
-  const trimmedText = text.trim();
   try {
-    return z.record(z.string(), z.unknown()).parse(JSON.parse(trimmedText));
+    return z.record(z.string(), z.unknown()).parse(JSON.parse(text));
   } catch {
+    const trimmedText = text.trim();
     throw trimmedText.startsWith('{') && !trimmedText.endsWith('}')
       ? new ReceiverError('truncated', 'The response ends inside a JSON object')
       : new ReceiverError('invalidResponse', 'The response is not a JSON object');

@@ -13,6 +13,10 @@ describe('readText', () => {
     await expect(readText(response)).resolves.toBe('Süd');
   });
 
+  it('removes a byte order mark', async () => {
+    await expect(readText(createResponse([[0xef, 0xbb, 0xbf, 0x53]]))).resolves.toBe('S');
+  });
+
   it('replaces an incomplete last character', async () => {
     await expect(readText(createResponse([[0x53, 0xc3]]))).resolves.toBe('S\ufffd');
   });

@@ -1,4 +1,5 @@
-import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
+// Hermes has no TextDecoder, and this one is two to three times as fast there as Expo's.
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
 import { ReceiverError } from '../receiver-error';
 
@@ -7,19 +8,20 @@ const MAX_RESPONSE_BYTES = 64 * 1024 * 1024;
 
 /**
  * `response.text()` cannot enforce the limit, and on Android it never settles when the body is cut
- * off. Hermes has no TextDecoder, and Expo's is two to three times slower than this library.
+ * off. Each chunk is decoded while the next one is in transit.
  */
 export async function readText(response: Response): Promise<string> {
   assertWithinLimit(Number(response.headers.get('Content-Length')));
-  const chunks: Uint8Array[] = [];
+  const decoder = new TextDecoder();
+  const parts: string[] = [];
   let byteCount = 0;
   await readChunks(response, (chunk) => {
     byteCount += chunk.length;
     assertWithinLimit(byteCount);
-    chunks.push(chunk);
+    parts.push(decoder.decode(chunk, { stream: true }));
     return false;
   });
-  return utf8toStringLoose(concatenateChunks(chunks));
+  return parts.join('') + decoder.decode();
 }
 
 /** Reads until `isEnough` holds, the body ends, the connection breaks or the timeout passes. */
