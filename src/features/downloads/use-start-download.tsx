@@ -3,6 +3,7 @@ import { useToast } from '@/components/toast';
 import { getRecordingKey } from '@/enigma2/recording-paths';
 import type { Recording } from '@/enigma2/types';
 import { ChannelNameLogo } from '@/features/channels/channel-logo';
+import { getLogoName } from '@/features/channels/get-logo-name';
 import { useDiagnosticsLog } from '@/features/diagnostics/use-diagnostics-log';
 import { usePreferenceStore } from '@/features/preferences/use-preference';
 import type { PaywallPreview } from '@/features/premium/premium-context';
@@ -19,7 +20,7 @@ import { useDownloadsContext } from './use-downloads';
 
 function createPaywallPreview(receiverId: string, recording: Recording): PaywallPreview {
   const { title, durationSec, sizeBytes } = recording;
-  const channelName = recording.channelName ?? title;
+  const channelName = getLogoName(recording);
   return {
     title,
     channelName,

@@ -9,6 +9,7 @@ import { Touchable } from '@/components/touchable';
 import { useIsLargeText } from '@/components/use-is-large-text';
 import type { Recording } from '@/enigma2/types';
 import { ChannelNameLogo } from '@/features/channels/channel-logo';
+import { getLogoName } from '@/features/channels/get-logo-name';
 import { formatMinutesLeft } from '@/locales/format-duration';
 import { joinDetails } from '@/locales/join-details';
 import { translate } from '@/locales/translate';
@@ -17,7 +18,6 @@ import { fixedColors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
 import { getChannelTint } from '@/theme/tints';
 
-import { getLogoName } from './describe-recording';
 import { usePlayRecording } from './use-play-recording';
 
 interface ContinueWatchingCardProps {

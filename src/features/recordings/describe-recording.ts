@@ -24,11 +24,6 @@ export function describeDayAndSize({ startedAtMs, sizeBytes }: Recording, nowMs:
   );
 }
 
-/** The name that selects the logo and the tint. */
-export function getLogoName({ channelName, title }: Recording): string {
-  return channelName ?? title;
-}
-
 export function describeLocation({ name }: RecordingDirectory): string {
   return name === 'hdd' || name === 'usb' ? translate(`recordings.drives.${name}`) : name;
 }

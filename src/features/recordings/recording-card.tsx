@@ -10,6 +10,7 @@ import { getRecordingKey } from '@/enigma2/recording-paths';
 import type { Recording } from '@/enigma2/types';
 import { ChannelNameLogo } from '@/features/channels/channel-logo';
 import { ChannelStatusLabel, describeChannelStatus } from '@/features/channels/channel-status';
+import { getLogoName } from '@/features/channels/get-logo-name';
 import { getDownloadLabel } from '@/features/downloads/describe-download';
 import { DownloadMark } from '@/features/downloads/download-mark';
 import { useDownload } from '@/features/downloads/use-downloads';
@@ -20,7 +21,7 @@ import { translate } from '@/locales/translate';
 import type { SavedPosition } from '@/playback/playback-state';
 import { spacing } from '@/theme/metrics';
 
-import { describeChannelAndDuration, describeDayAndSize, getLogoName } from './describe-recording';
+import { describeChannelAndDuration, describeDayAndSize } from './describe-recording';
 import { RecordingMenu } from './recording-menu';
 import { usePlayRecording } from './use-play-recording';
 

@@ -9,6 +9,7 @@ import { joinDescriptions } from '@/enigma2/join-descriptions';
 import { getRecordingKey } from '@/enigma2/recording-paths';
 import type { Recording } from '@/enigma2/types';
 import { ChannelNameLogo } from '@/features/channels/channel-logo';
+import { getLogoName } from '@/features/channels/get-logo-name';
 import { LogoHeading } from '@/features/channels/logo-heading';
 import { useDownload } from '@/features/downloads/use-downloads';
 import { useStartDownload } from '@/features/downloads/use-start-download';
@@ -17,7 +18,7 @@ import { translate } from '@/locales/translate';
 import { spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/themed-styles';
 
-import { describeChannelAndDuration, describeDayAndSize, getLogoName } from './describe-recording';
+import { describeChannelAndDuration, describeDayAndSize } from './describe-recording';
 import { usePlayRecording } from './use-play-recording';
 
 interface RecordingMenuProps {

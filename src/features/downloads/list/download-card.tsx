@@ -6,6 +6,7 @@ import { IconButton } from '@/components/icon-button';
 import { MediaCard } from '@/components/media-card';
 import { ProgressBar } from '@/components/progress-bar';
 import { ChannelNameLogo } from '@/features/channels/channel-logo';
+import { getLogoName } from '@/features/channels/get-logo-name';
 import { useSavedPositions } from '@/features/now-playing/saved-positions';
 import { useReceiver } from '@/features/receivers/use-receivers';
 import { translate } from '@/locales/translate';
@@ -37,7 +38,7 @@ export function DownloadCard({ download, onAction }: DownloadCardProps): ReactEl
       leading={
         <ChannelNameLogo
           receiverId={hasReceiver ? receiverId : null}
-          name={recording.channelName ?? recording.title}
+          name={getLogoName(recording)}
         />
       }
       onPress={() => onAction(isDone ? 'play' : 'menu', download)}

@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/icon';
 import { ChannelLogo, ChannelNameLogo } from '@/features/channels/channel-logo';
+import { getLogoName } from '@/features/channels/get-logo-name';
 import { getItemReceiverId, isAudioFileItem } from '@/features/now-playing/player-item';
 import { useActiveReceiverId } from '@/features/receivers/use-receivers';
 import { fixedColors } from '@/theme/colors';
@@ -20,7 +21,7 @@ interface ItemLogoProps {
 }
 
 export function ItemLogo({ width, hasTile = false, style }: ItemLogoProps): ReactNode {
-  const { item, title } = usePlayerContent();
+  const { item } = usePlayerContent();
   const activeReceiverId = useActiveReceiverId();
   const frameStyle = [{ width, height: width / PICON_ASPECT_RATIO }, style];
   const logoProps = { isBare: !hasTile, initialsSize: width / 4, style: frameStyle };
@@ -38,7 +39,7 @@ export function ItemLogo({ width, hasTile = false, style }: ItemLogoProps): Reac
   return (
     <ChannelNameLogo
       receiverId={getItemReceiverId(item) ?? activeReceiverId}
-      name={item.recording.channelName ?? title}
+      name={getLogoName(item.recording)}
       {...logoProps}
     />
   );

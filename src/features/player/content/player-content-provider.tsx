@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useNow } from '@/components/use-now';
 import { joinDescriptions } from '@/enigma2/join-descriptions';
 import { getRemoteNumber } from '@/features/channels/bouquet-channel';
+import { getLogoName } from '@/features/channels/get-logo-name';
 import { useChannelSchedule } from '@/features/channels/use-channel-schedule';
 import type { ChannelItem, PlayerItem, SeekableItem } from '@/features/now-playing/player-item';
 import { formatDay } from '@/locales/format-date';
@@ -76,6 +77,6 @@ function describeSeekableItem(
     title,
     subtitle: joinDetails(channelName, day) || null,
     description: item.kind === 'recording' ? joinDescriptions(item.recording) : '',
-    tint: getChannelTint(channelName ?? title),
+    tint: getChannelTint(getLogoName(item.recording)),
   };
 }
